@@ -1,0 +1,69 @@
+import { useImperativeHandle, useRef } from "react";
+import { StyleSheet } from "react-native";
+import { WebView } from "react-native-webview";
+
+import type { EditorAdapters, EditorViewProps } from "./types";
+import editorPage from "../../../editor/generated/page.json";
+
+const PAGE_SOURCE = { html: editorPage.html };
+
+// The library opens a URL that is outside `originWhitelist` in the system browser. Listing every
+// origin sends each URL to `isEditorPageRequest` instead.
+const ALL_ORIGINS = ["*"];
+
+function isEditorPageRequest(request: { url: string }): boolean {
+  return request.url === "about:blank";
+}
+
+function WebViewEditor({ ref, onLoad, onEvent, onTerminate }: EditorViewProps) {
+  const webViewRef = useRef<WebView>(null);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      sendCommand(command) {
+        // Android shows the keyboard only if the native view has the focus as well.
+        if (command.type === "focus" || command.type === "insertPrompt") {
+          webViewRef.current?.requestFocus();
+        }
+        webViewRef.current?.postMessage(JSON.stringify(command));
+      },
+    }),
+    [],
+  );
+
+  return (
+    <WebView
+      ref={webViewRef}
+      source={PAGE_SOURCE}
+      style={styles.webView}
+      onLoad={onLoad}
+      onMessage={(event) => onEvent(JSON.parse(event.nativeEvent.data))}
+      onContentProcessDidTerminate={onTerminate}
+      onRenderProcessGone={onTerminate}
+      originWhitelist={ALL_ORIGINS}
+      onShouldStartLoadWithRequest={isEditorPageRequest}
+      allowsLinkPreview={false}
+      dataDetectorTypes={["none"]}
+      incognito
+      hideKeyboardAccessoryView
+      keyboardDisplayRequiresUserAction={false}
+      // The view is as tall as its content; the enclosing scroll view does the scrolling.
+      scrollEnabled={false}
+      overScrollMode="never"
+      showsVerticalScrollIndicator={false}
+      automaticallyAdjustContentInsets={false}
+      setBuiltInZoomControls={false}
+      // The page applies the text scale itself; Android would apply it a second time.
+      textZoom={100}
+    />
+  );
+}
+
+export function createEditorAdapters(): EditorAdapters {
+  return { EditorView: WebViewEditor };
+}
+
+const styles = StyleSheet.create({
+  webView: { backgroundColor: "transparent" },
+});
