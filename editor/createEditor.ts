@@ -1,4 +1,5 @@
 import { type ChainedCommands, Editor } from "@tiptap/core";
+import { Selection } from "@tiptap/pm/state";
 
 import type { EditorEvent, TextFormat } from "@/platform/editor/protocol";
 
@@ -18,6 +19,14 @@ const TEXT_FORMATS = Object.keys(FORMAT_COMMANDS) as TextFormat[];
 
 export function toggleFormat(editor: Editor, format: TextFormat): void {
   FORMAT_COMMANDS[format](editor.chain()).run();
+}
+
+export function insertPrompt(editor: Editor, text: string): void {
+  const transaction = editor.state.tr.insert(
+    0,
+    editor.schema.node("heading", null, editor.schema.text(text)),
+  );
+  editor.view.dispatch(transaction.setSelection(Selection.atEnd(transaction.doc)));
 }
 
 /** Mounts the editor in the page's body and reports its content, status and geometry. */

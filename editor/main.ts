@@ -2,7 +2,7 @@ import type { Editor } from "@tiptap/core";
 
 import type { EditorAppearance, EditorCommand, EditorEvent } from "@/platform/editor/protocol";
 
-import { createEditor, toggleFormat } from "./createEditor";
+import { createEditor, insertPrompt, toggleFormat } from "./createEditor";
 
 /** Injected by react-native-webview. */
 declare const ReactNativeWebView: { postMessage(data: string): void };
@@ -39,10 +39,7 @@ function runCommand(command: EditorCommand): void {
       break;
     case "insertPrompt":
       editor.view.focus();
-      editor.commands.insertContent([
-        { type: "heading", content: [{ type: "text", text: command.text }] },
-        { type: "paragraph" },
-      ]);
+      insertPrompt(editor, command.text);
       break;
     case "focus":
       editor.view.focus();
