@@ -1,0 +1,102 @@
+import { router, useNavigation } from "expo-router";
+import { DrawerActions } from "expo-router/react-navigation";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SIZES, SPACING } from "@/theme/tokens";
+
+import { AppText } from "./AppText";
+import { IconButton } from "./IconButton";
+import type { PressHandler } from "./usePressGuard";
+
+const LEADING_BUTTONS = {
+  menu: { icon: "menu-outline", label: "Open menu" },
+  back: { icon: "chevron-back", label: "Back" },
+  close: { icon: "close-outline", label: "Close" },
+} as const;
+
+interface ScreenHeaderProps {
+  /** Centred when there is no `title`. */
+  overline?: string | undefined;
+  title?: string | undefined;
+  leading?: keyof typeof LEADING_BUTTONS;
+  /** Replaces the default action: "menu" opens the drawer, "back" and "close" go back. */
+  onLeadingPress?: PressHandler | undefined;
+  /** A count on the leading button. */
+  leadingBadge?: number | undefined;
+  trailing?: ReactNode;
+}
+
+export function ScreenHeader({
+  overline,
+  title,
+  leading,
+  onLeadingPress,
+  leadingBadge,
+  trailing,
+}: ScreenHeaderProps) {
+  const isCentered = title === undefined;
+
+  return (
+    <View style={styles.header}>
+      {leading && <LeadingButton type={leading} badge={leadingBadge} onPress={onLeadingPress} />}
+      <View style={styles.titles}>
+        {overline ? (
+          <AppText
+            variant="overline"
+            color="textSecondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.5}
+            style={isCentered && styles.centeredText}
+          >
+            {overline}
+          </AppText>
+        ) : null}
+        {title ? (
+          <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.6}>
+            {title}
+          </AppText>
+        ) : null}
+      </View>
+      {(trailing || isCentered) && <View style={styles.trailing}>{trailing}</View>}
+    </View>
+  );
+}
+
+interface LeadingButtonProps {
+  type: keyof typeof LEADING_BUTTONS;
+  badge: number | undefined;
+  onPress: PressHandler | undefined;
+}
+
+function LeadingButton({ type, badge, onPress }: LeadingButtonProps) {
+  const navigation = useNavigation();
+
+  function navigate() {
+    if (type === "menu") navigation.dispatch(DrawerActions.openDrawer());
+    else if (router.canGoBack()) router.back();
+    else router.replace("/");
+  }
+
+  return <IconButton {...LEADING_BUTTONS[type]} badge={badge} onPress={onPress ?? navigate} />;
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 72,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.screen,
+    paddingTop: SPACING.md,
+    paddingBottom: 10,
+  },
+  titles: { flex: 1 },
+  centeredText: { textAlign: "center" },
+  trailing: {
+    minWidth: SIZES.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+  },
+});
