@@ -1,5 +1,4 @@
 import { type ChainedCommands, Editor } from "@tiptap/core";
-import { Selection } from "@tiptap/pm/state";
 
 import type { EditorEvent, TextFormat } from "@/platform/editor/protocol";
 
@@ -22,11 +21,7 @@ export function toggleFormat(editor: Editor, format: TextFormat): void {
 }
 
 export function insertPrompt(editor: Editor, text: string): void {
-  const transaction = editor.state.tr.insert(
-    0,
-    editor.schema.node("heading", null, editor.schema.text(text)),
-  );
-  editor.view.dispatch(transaction.setSelection(Selection.atEnd(transaction.doc)));
+  editor.chain().setNode("heading").insertContent({ type: "text", text }).splitBlock().run();
 }
 
 /** Mounts the editor in the page's body and reports its content, status and geometry. */

@@ -13,8 +13,15 @@
 
 @font-face {
   font-family: Literata;
-  font-weight: 600;
-  src: url("@expo-google-fonts/literata/600SemiBold/Literata_600SemiBold.ttf");
+  font-weight: 700;
+  src: url("@expo-google-fonts/literata/700Bold/Literata_700Bold.ttf");
+}
+
+@font-face {
+  font-family: Literata;
+  font-style: italic;
+  font-weight: 700;
+  src: url("@expo-google-fonts/literata/700Bold_Italic/Literata_700Bold_Italic.ttf");
 }
 
 * {
@@ -60,7 +67,7 @@ blockquote > * + * {
 
 strong,
 h2 {
-  font-weight: 600;
+  font-weight: 700;
 }
 
 h2 {
