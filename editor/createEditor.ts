@@ -21,7 +21,11 @@ export function toggleFormat(editor: Editor, format: TextFormat): void {
 }
 
 export function insertPrompt(editor: Editor, text: string): void {
+  // Chromium keeps typing at the old caret position when a block is inserted above an empty
+  // paragraph that holds the selection, unless the selection is created anew.
+  getSelection()?.removeAllRanges();
   editor.chain().setNode("heading").insertContent({ type: "text", text }).splitBlock().run();
+  editor.view.focus();
 }
 
 /** Mounts the editor in the page's body and reports its content, status and geometry. */

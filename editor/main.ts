@@ -38,7 +38,6 @@ function runCommand(command: EditorCommand): void {
       editor.commands.undo();
       break;
     case "insertPrompt":
-      editor.view.focus();
       insertPrompt(editor, command.text);
       break;
     case "focus":

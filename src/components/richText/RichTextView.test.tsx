@@ -40,7 +40,7 @@ test("aligns an Arabic heading to the right", () => {
 });
 
 test("shows escaped markup as text and omits a script", () => {
-  render(<RichTextView html="<p>&lt;b&gt;<script>alert(1)</script></p>" />);
+  render(<RichTextView html={"<p>&lt;b&gt;<script>alert(1)</script></p>"} />);
 
   expect(screen.root).toHaveTextContent("<b>");
 });
