@@ -83,7 +83,7 @@ function LeadingButton({ type, badge, onPress }: LeadingButtonProps) {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 72,
+    minHeight: SIZES.header,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.md,

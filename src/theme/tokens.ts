@@ -129,7 +129,7 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, screen: 20, cardG
 
 export const RADII = { tile: 14, field: 18, card: 26, sheet: 30, pill: 999 } as const;
 
-export const SIZES = { touchTarget: 44, button: 50, row: 64, iconTile: 40 } as const;
+export const SIZES = { touchTarget: 44, button: 50, header: 72, row: 64, iconTile: 40 } as const;
 
 /** The system font scale from which side-by-side layouts stack vertically. */
 export const LARGE_FONT_SCALE = 1.3;

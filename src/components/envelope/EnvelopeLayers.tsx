@@ -3,7 +3,7 @@ import { Defs, G, LinearGradient, Path, Rect, Stop } from "react-native-svg";
 
 import { type EnvelopePalette, STATIONERY_COLORS } from "@/theme/tokens";
 
-import { BODY_HEIGHT, BODY_WIDTH, CORNER_RADIUS, PAPER_HEIGHT, PAPER_INSET } from "./geometry";
+import { BODY_HEIGHT, BODY_WIDTH, CORNER_RADIUS, PAPER_HEIGHT, PAPER_WIDTH } from "./geometry";
 
 // Each layer is an SVG group in the coordinates of geometry.ts. Back to front, the order is:
 // open flap, back, paper, front, closed flap, wax.
@@ -43,22 +43,24 @@ export function EnvelopeBack({ palette }: LayerProps) {
 }
 
 /** The folded letter. `top` is the y coordinate of its upper edge. */
-export function EnvelopePaper({ top, hasLines = true }: { top: number; hasLines?: boolean }) {
-  const width = BODY_WIDTH - 2 * PAPER_INSET;
-  const sheet = { x: PAPER_INSET, width, height: PAPER_HEIGHT, rx: 6 };
+export function EnvelopePaper({ top }: { top: number }) {
+  const sheet = {
+    x: (BODY_WIDTH - PAPER_WIDTH) / 2,
+    width: PAPER_WIDTH,
+    height: PAPER_HEIGHT,
+    rx: 6,
+  };
 
   return (
     <G transform={`translate(0 ${top})`}>
       <Rect {...sheet} fill="none" stroke={shadow} strokeOpacity={0.08} strokeWidth={2} />
       <Rect {...sheet} fill={STATIONERY_COLORS.paper} />
-      {hasLines && (
-        <Path
-          d="M36 20H84M36 35H164M36 48H156M36 61H164M36 74H132"
-          stroke={STATIONERY_COLORS.line}
-          strokeWidth={3}
-          strokeLinecap="round"
-        />
-      )}
+      <Path
+        d="M36 20H84M36 35H164M36 48H156M36 61H164M36 74H132"
+        stroke={STATIONERY_COLORS.line}
+        strokeWidth={3}
+        strokeLinecap="round"
+      />
     </G>
   );
 }

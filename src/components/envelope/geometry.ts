@@ -6,7 +6,7 @@ export const CORNER_RADIUS = 9;
 /** How far the open flap extends above the body. */
 export const OPEN_FLAP_HEIGHT = 44;
 
-export const PAPER_INSET = 17;
+export const PAPER_WIDTH = 166;
 export const PAPER_HEIGHT = 116;
 
 export const WAX_CENTER_Y = 76;

@@ -8,6 +8,8 @@ interface OverlayProps {
   visible: boolean;
   /** Called for Android back and the screen reader's escape gesture. */
   onClose: () => void;
+  /** When false, the overlay is opaque from its first frame. It always fades out. */
+  fadesIn?: boolean;
   children: ReactNode;
 }
 
@@ -19,7 +21,7 @@ export function Overlay({ visible, ...portalProps }: OverlayProps) {
   return visible ? <Portal {...portalProps} /> : null;
 }
 
-function Portal({ onClose, children }: Omit<OverlayProps, "visible">) {
+function Portal({ onClose, fadesIn = true, children }: Omit<OverlayProps, "visible">) {
   const { showOverlay, hideOverlay } = useOverlayHost();
   const [id] = useState(() => uniqueId("overlay"));
 
@@ -29,8 +31,8 @@ function Portal({ onClose, children }: Omit<OverlayProps, "visible">) {
   }, [hideOverlay, id]);
 
   useLayoutEffect(() => {
-    showOverlay({ id, content: children, onClose });
-  }, [children, id, onClose, showOverlay]);
+    showOverlay({ id, content: children, fadesIn, onClose });
+  }, [children, fadesIn, id, onClose, showOverlay]);
 
   return null;
 }

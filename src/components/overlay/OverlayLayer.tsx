@@ -33,12 +33,13 @@ interface OverlayLayerProps extends OverlayEntry {
 export function OverlayLayer({
   id,
   content,
+  fadesIn,
   onClose,
   isTopmost,
   isClosing,
   onExited,
 }: OverlayLayerProps) {
-  const progress = useSharedValue(0);
+  const progress = useSharedValue(fadesIn ? 0 : 1);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: Math.min(1, progress.value * 1.5) }));
   const handleBackPress = useEffectEvent(onClose);
 

@@ -5,6 +5,7 @@ export type ToastTone = "info" | "error";
 export interface OverlayEntry {
   id: string;
   content: ReactNode;
+  fadesIn: boolean;
   /** Called for Android back and the screen reader's escape gesture. */
   onClose: () => void;
 }

@@ -36,6 +36,7 @@ export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
         showOverlay({
           id,
           content: <ConfirmPanel {...options} onResult={settleDialog} />,
+          fadesIn: true,
           onClose: cancelDialog,
         });
       }),
