@@ -4,21 +4,21 @@ import { Defs, G, LinearGradient, Path, Rect, Stop } from "react-native-svg";
 import { type EnvelopePalette, STATIONERY_COLORS } from "@/theme/tokens";
 
 import { BODY_HEIGHT, BODY_WIDTH, CORNER_RADIUS, PAPER_HEIGHT, PAPER_WIDTH } from "./geometry";
+import {
+  BOTTOM_FOLD,
+  BOTTOM_FOLD_EDGE,
+  CLOSED_FLAP,
+  CLOSED_FLAP_EDGE,
+  CLOSED_FLAP_SHADOW,
+  OPEN_FLAP,
+  OPEN_FLAP_LINER,
+  SIDE_FOLDS,
+} from "./paths";
 
 // Each layer is an SVG group in the coordinates of geometry.ts. Back to front, the order is:
 // open flap, back, paper, front, closed flap, wax.
 
 const { highlight, shadow } = STATIONERY_COLORS;
-
-const SIDE_FOLDS = "M0 7L100 80L200 7V123Q200 132 191 132H9Q0 132 0 123Z";
-const BOTTOM_FOLD =
-  "M2.5 129.5L89 68Q100 60.5 111 68L197.5 129.5Q195 132 191 132H9Q5 132 2.5 129.5Z";
-const BOTTOM_FOLD_EDGE = "M3 129L89 68Q100 60.5 111 68L197 129";
-const CLOSED_FLAP = "M9 0H191Q200 0 200 9Q200 12 196 15L112 81Q100 90 88 81L4 15Q0 12 0 9Q0 0 9 0Z";
-const CLOSED_FLAP_EDGE = "M4 15L88 81Q100 90 112 81L196 15";
-const CLOSED_FLAP_SHADOW = "M0 10L87 84Q100 94 113 84L200 10Z";
-const OPEN_FLAP = "M0 10V6Q0 1 5 -1.5L89 -41.5Q100 -46.5 111 -41.5L195 -1.5Q200 1 200 6V10Z";
-const OPEN_FLAP_LINER = "M10 10V4L92 -35Q100 -38.5 108 -35L190 4V10Z";
 
 interface LayerProps {
   palette: EnvelopePalette;

@@ -3,16 +3,10 @@ import { Circle, ClipPath, Defs, G, LinearGradient, Path, Stop } from "react-nat
 
 import { STATIONERY_COLORS, WAX_COLORS } from "@/theme/tokens";
 
+import { HOURGLASS_FRAME, HOURGLASS_SAND, WAX_OUTLINE } from "./paths";
+
 // Both components are centred on the origin and fit within WAX_RADIUS.
 
-const OUTLINE =
-  "M0-20C4-20.5 6-18 9.5-17.2C14-16.2 16-13.5 16.8-10C17.6-6.5 20.6-4.5 20.3 0" +
-  "C20 4 17.8 5.8 17.2 9.3C16.4 14 13.5 16 9.8 16.9C6 17.8 4.5 20.5 0 20.2" +
-  "C-4 20-6 17.8-9.8 17.3C-14.5 16.6-16.2 13-17 9.5C-17.8 6-20.6 4-20.2-0.5" +
-  "C-19.8-4.5-17.6-6-16.8-9.6C-15.8-14-13-16-9.5-16.8C-6-17.6-4-19.5 0-20Z";
-const HOURGLASS_FRAME =
-  "M-5.8-8H5.8M-5.8 8H5.8M-4.4-8C-4.4-3-1-2-1 0S-4.4 3-4.4 8M4.4-8C4.4-3 1-2 1 0S4.4 3 4.4 8";
-const HOURGLASS_SAND = "M-2.6-4.4H2.6L0-1.2ZM-3.4 7.5Q0 1.8 3.4 7.5Z";
 const CRACK = "M2-24L-2-11L3-4L-3 4L2 11L-1 24";
 const HALF_CLIP_PATHS = { left: `${CRACK}H-24V-24Z`, right: `${CRACK}H24V-24Z` };
 
@@ -30,12 +24,12 @@ export function Wax() {
         </LinearGradient>
       </Defs>
       <Path
-        d={OUTLINE}
+        d={WAX_OUTLINE}
         transform="translate(0.4 2)"
         fill={STATIONERY_COLORS.shadow}
         fillOpacity={0.24}
       />
-      <Path d={OUTLINE} fill={`url(#${gradientId})`} />
+      <Path d={WAX_OUTLINE} fill={`url(#${gradientId})`} />
       <Circle cx={0.4} cy={0.6} r={14} fill={WAX_COLORS.light} />
       <Circle cx={-0.2} cy={-0.3} r={13.8} fill={WAX_COLORS.dark} />
       <Circle cx={0.2} cy={0.4} r={13} fill={WAX_COLORS.base} />
