@@ -57,7 +57,13 @@ export function Button({
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       onPress={onPress}
-      style={[styles.button, variantStyles[variant], isBusy && styles.busy, style]}
+      style={[
+        styles.button,
+        icon && styles.withIcon,
+        variantStyles[variant],
+        isBusy && styles.busy,
+        style,
+      ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
       {!isBusy && icon && <Icon name={icon} color={labelColor} />}
@@ -74,13 +80,15 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    gap: SPACING.sm,
+    gap: 6,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
     borderRadius: SIZES.button / 2,
     borderWidth: 1,
     borderColor: "transparent",
   },
+  // Two buttons with icons then fit side by side at a width of 320.
+  withIcon: { paddingHorizontal: SPACING.md },
   busy: { opacity: 0.85 },
   label: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { MOOD_KEYS, type MoodKey, MOODS } from "@/domain/moods";
 import { useTheme } from "@/theme/ThemeProvider";
-import { SPACING } from "@/theme/tokens";
+import { COMPACT_WIDTH, SPACING } from "@/theme/tokens";
 import { useIsLargeText } from "@/theme/useIsLargeText";
 
 import { AppText } from "./AppText";
@@ -22,7 +22,7 @@ interface MoodPickerProps {
 export function MoodPicker({ value, onChange, label = "Mood" }: MoodPickerProps) {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
-  const tileSize = useWindowDimensions().width < 360 ? 50 : 62;
+  const tileSize = useWindowDimensions().width < COMPACT_WIDTH ? 50 : 62;
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -61,6 +61,6 @@ export function MoodPicker({ value, onChange, label = "Mood" }: MoodPickerProps)
 const styles = StyleSheet.create({
   group: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", rowGap: SPACING.sm },
   option: { minWidth: "24.9%", alignItems: "center", gap: 2 },
-  wideOption: { minWidth: "33%", paddingHorizontal: SPACING.xs },
+  wideOption: { minWidth: "49%" },
   ring: { padding: RING_INSET / 2, borderWidth: RING_INSET / 2 },
 });

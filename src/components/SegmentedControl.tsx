@@ -7,7 +7,7 @@ import { useIsLargeText } from "@/theme/useIsLargeText";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { PressableScale } from "./PressableScale";
-import { useControlColors } from "./Surface";
+import { useIsOpaqueSurface } from "./Surface";
 
 interface SegmentedControlProps<Value extends string> {
   /** The accessibility label of the group. */
@@ -25,15 +25,18 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const { colors, shadows } = useTheme();
-  const controlColors = useControlColors();
   const isLargeText = useIsLargeText();
+  const trackStyle = {
+    backgroundColor: useIsOpaqueSurface() ? colors.fill : colors.segmentTrack,
+    borderColor: colors.cardBorder,
+  };
   const selectedStyle = { backgroundColor: colors.sheet, boxShadow: shadows.control };
 
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, controlColors]}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, trackStyle]}>
       {options.map((option) => {
         const isSelected = option.value === value;
-        const color = isSelected ? "textPrimary" : "textSecondary";
+        const color = isSelected ? "textPrimary" : "textOnControl";
         return (
           <PressableScale
             key={option.value}

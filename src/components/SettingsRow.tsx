@@ -1,13 +1,15 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator, StyleSheet, Switch, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { useTheme } from "@/theme/ThemeProvider";
 import { type ColorToken, SIZES, SPACING } from "@/theme/tokens";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { IconTile } from "./IconTile";
 import { PressableScale } from "./PressableScale";
+import { SwitchIndicator } from "./SwitchIndicator";
 import type { PressHandler } from "./usePressGuard";
 
 interface SettingsRowProps {
@@ -42,11 +44,12 @@ export function SettingsRow({
   disabled = false,
 }: SettingsRowProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const color = isDanger ? "danger" : "textPrimary";
 
   const content = (
     <>
-      {icon && <IconTile icon={icon} color={color} />}
+      {icon && !isLargeText && <IconTile icon={icon} color={color} />}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={color}>
           {title}
@@ -78,14 +81,7 @@ export function SettingsRow({
         onPress={() => toggle.onChange(!toggle.value)}
       >
         {content}
-        {/* The whole row is the control, so the native switch only displays the value. */}
-        <View aria-hidden style={styles.switch}>
-          <Switch
-            value={toggle.value}
-            trackColor={{ false: colors.switchOff, true: colors.switchOn }}
-            thumbColor={colors.switchThumb}
-          />
-        </View>
+        <SwitchIndicator isOn={toggle.value} />
       </PressableScale>
     );
   }
@@ -109,5 +105,4 @@ const styles = StyleSheet.create({
   },
   busy: { opacity: 1 },
   text: { flex: 1 },
-  switch: { pointerEvents: "none" },
 });

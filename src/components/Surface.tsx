@@ -9,11 +9,15 @@ export function OpaqueSurface({ children }: { children: ReactNode }) {
   return <IsOpaqueSurfaceContext value>{children}</IsOpaqueSurfaceContext>;
 }
 
+export function useIsOpaqueSurface(): boolean {
+  return useContext(IsOpaqueSurfaceContext);
+}
+
 /** Returns the fill and border of a neutral control for the surface that it is drawn on. */
 export function useControlColors(): { backgroundColor: string; borderColor: string } {
   const { colors } = useTheme();
 
-  return useContext(IsOpaqueSurfaceContext)
+  return useIsOpaqueSurface()
     ? { backgroundColor: colors.fill, borderColor: "transparent" }
     : { backgroundColor: colors.control, borderColor: colors.cardBorder };
 }

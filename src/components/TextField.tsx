@@ -77,7 +77,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={message}
-          placeholderTextColor={colors.textSecondary}
+          placeholderTextColor={colors.textOnControl}
           keyboardAppearance={colorScheme}
           {...inputProps}
           value={pendingText ?? value}

@@ -11,10 +11,13 @@ const LIGHT_COLORS = {
   control: "rgba(255, 255, 255, 0.72)",
   /** Fill for a control on `sheet` or `paper`, a progress track or a selected row. */
   fill: "rgba(39, 34, 47, 0.07)",
+  segmentTrack: "rgba(255, 255, 255, 0.32)",
   sheet: "#F9F6FA",
   paper: "#FFFCF6",
   textPrimary: "#27222F",
   textSecondary: "#5A5468",
+  /** Secondary text on a `control`, which lightens the dark backdrop too much for `textSecondary`. */
+  textOnControl: "#534D61",
   primary: "#2F2A39",
   onPrimary: "#FAF8FC",
   accent: "#A3303F",
@@ -25,9 +28,6 @@ const LIGHT_COLORS = {
   warning: "#744A00",
   warningSurface: "#FBEFD3",
   success: "#1F6244",
-  switchOn: "#2F2A39",
-  switchOff: "#B9B2C4",
-  switchThumb: "#FFFFFF",
   divider: "rgba(39, 34, 47, 0.11)",
   scrim: "rgba(28, 23, 36, 0.44)",
 };
@@ -41,10 +41,12 @@ const DARK_COLORS: Colors = {
   cardBorder: "rgba(255, 255, 255, 0.1)",
   control: "rgba(255, 255, 255, 0.11)",
   fill: "rgba(255, 255, 255, 0.09)",
+  segmentTrack: "rgba(255, 255, 255, 0.09)",
   sheet: "#211D29",
   paper: "#26212E",
   textPrimary: "#F3F0F7",
   textSecondary: "#B7B0C5",
+  textOnControl: "#D2CCDD",
   primary: "#F0EBF6",
   onPrimary: "#221E2A",
   accent: "#F29AA4",
@@ -55,9 +57,6 @@ const DARK_COLORS: Colors = {
   warning: "#F2CD84",
   warningSurface: "#3B3022",
   success: "#9BDBB9",
-  switchOn: "#9484BE",
-  switchOff: "#4D4659",
-  switchThumb: "#FFFFFF",
   divider: "rgba(255, 255, 255, 0.12)",
   scrim: "rgba(6, 4, 10, 0.64)",
 };
@@ -130,6 +129,9 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, screen: 20, cardG
 export const RADII = { tile: 14, field: 18, card: 26, sheet: 30, pill: 999 } as const;
 
 export const SIZES = { touchTarget: 44, button: 50, header: 72, row: 64, iconTile: 40 } as const;
+
+/** The window width below which components use their compact layout. */
+export const COMPACT_WIDTH = 360;
 
 /** The system font scale from which side-by-side layouts stack vertically. */
 export const LARGE_FONT_SCALE = 1.3;

@@ -5,6 +5,7 @@ import { type EnvelopePalette, STATIONERY_COLORS } from "@/theme/tokens";
 
 import { BODY_HEIGHT, BODY_WIDTH, CORNER_RADIUS, PAPER_HEIGHT, PAPER_WIDTH } from "./geometry";
 import {
+  BACK_LINER,
   BOTTOM_FOLD,
   BOTTOM_FOLD_EDGE,
   CLOSED_FLAP,
@@ -13,6 +14,7 @@ import {
   OPEN_FLAP,
   OPEN_FLAP_LINER,
   SIDE_FOLDS,
+  SIDE_FOLDS_SHADOW,
 } from "./paths";
 
 // Each layer is an SVG group in the coordinates of geometry.ts. Back to front, the order is:
@@ -37,7 +39,7 @@ export function EnvelopeBack({ palette }: LayerProps) {
   return (
     <G>
       <Rect width={BODY_WIDTH} height={BODY_HEIGHT} rx={CORNER_RADIUS} fill={palette.flap} />
-      <Rect x={10} width={BODY_WIDTH - 20} height={BODY_HEIGHT - 10} fill={palette.inside} />
+      <Path d={BACK_LINER} fill={palette.inside} />
     </G>
   );
 }
@@ -76,7 +78,7 @@ export function EnvelopeFront({ palette }: LayerProps) {
           <Stop offset={1} stopColor={highlight} stopOpacity={0.04} />
         </LinearGradient>
       </Defs>
-      <Path d="M0 7L100 77L200 7L100 84Z" fill={shadow} fillOpacity={0.07} />
+      <Path d={SIDE_FOLDS_SHADOW} fill={shadow} fillOpacity={0.08} />
       <Path d={SIDE_FOLDS} fill={palette.front} />
       <Path
         d={BOTTOM_FOLD_EDGE}
@@ -98,7 +100,7 @@ export function EnvelopeClosedFlap({ palette }: LayerProps) {
     <G>
       <Defs>
         <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor={highlight} stopOpacity={0.22} />
+          <Stop offset={0} stopColor={highlight} stopOpacity={0.14} />
           <Stop offset={0.8} stopColor={highlight} stopOpacity={0} />
         </LinearGradient>
       </Defs>
