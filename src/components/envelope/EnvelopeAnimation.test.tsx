@@ -4,9 +4,9 @@ import { AccessibilityInfo } from "react-native";
 
 import { ThemeProvider } from "@/theme/ThemeProvider";
 
-import { OverlayProvider } from "../overlay/OverlayProvider";
 import { OpeningAnimation } from "./OpeningAnimation";
 import { SealingAnimation } from "./SealingAnimation";
+import { OverlayProvider } from "../overlay/OverlayProvider";
 
 interface Callbacks {
   onImpact: () => void;

@@ -12,9 +12,9 @@ import type { LetterKind } from "@/domain/letter";
 import { useTheme } from "@/theme/ThemeProvider";
 
 import { Backdrop } from "../Backdrop";
-import { Overlay } from "../overlay/Overlay";
 import { EnvelopeScene } from "./EnvelopeScene";
 import type { EnvelopeTimeline } from "./pose";
+import { Overlay } from "../overlay/Overlay";
 
 const REDUCED_MOTION_TIMING = { impactMs: 200, durationMs: 800 };
 
