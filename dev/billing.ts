@@ -1,0 +1,5 @@
+import type { BillingAdapters } from "@/platform/billing/types";
+
+export function createDevBillingAdapters(): BillingAdapters {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BackupAdapters } from "@/platform/backup/types";
+
+export function createBrowserBackupAdapters(): BackupAdapters {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { CloudAdapters } from "@/platform/cloud/types";
+
+export function createBrowserCloudAdapters(): CloudAdapters {
+  return {};
+}

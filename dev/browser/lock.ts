@@ -1,0 +1,5 @@
+import type { LockAdapters } from "@/platform/lock/types";
+
+export function createBrowserLockAdapters(): LockAdapters {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MediaAdapters } from "@/platform/media/types";
+
+export function createBrowserMediaAdapters(): MediaAdapters {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PlaybackAdapters } from "@/platform/playback/types";
+
+export function createBrowserPlaybackAdapters(): PlaybackAdapters {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BackupAdapters } from "./types";
+
+export function createBackupAdapters(): BackupAdapters {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BillingAdapters } from "./types";
+
+export function createBillingAdapters(): BillingAdapters {
+  return {};
+}

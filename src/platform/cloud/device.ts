@@ -1,0 +1,5 @@
+import type { CloudAdapters } from "./types";
+
+export function createCloudAdapters(): CloudAdapters {
+  return {};
+}

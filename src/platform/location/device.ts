@@ -1,0 +1,5 @@
+import type { LocationAdapters } from "./types";
+
+export function createLocationAdapters(): LocationAdapters {
+  return {};
+}

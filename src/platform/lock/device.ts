@@ -1,0 +1,5 @@
+import type { LockAdapters } from "./types";
+
+export function createLockAdapters(): LockAdapters {
+  return {};
+}

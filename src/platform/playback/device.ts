@@ -1,0 +1,5 @@
+import type { PlaybackAdapters } from "./types";
+
+export function createPlaybackAdapters(): PlaybackAdapters {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { LocationAdapters } from "@/platform/location/types";
+
+export function createTestLocationAdapters() {
+  return {} satisfies LocationAdapters;
+}
