@@ -34,7 +34,8 @@ const nodeOptions = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  // On a cold cache, the first render of the app also transpiles every screen and library.
+  testTimeout: 240_000,
   projects: [
     {
       ...nodeOptions,

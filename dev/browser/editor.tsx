@@ -1,6 +1,5 @@
-import { useEffect, useImperativeHandle, useRef } from "react";
-
 import type { EditorAdapters, EditorViewProps } from "@/platform/editor/types";
+import { useEffect, useImperativeHandle, useRef } from "react";
 
 import editorPage from "../../editor/generated/page.json";
 

@@ -9,3 +9,20 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+
+// Jest has no layout, and FlashList mounts only the rows that it measures as visible.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 175, height: 100 }),
+}));
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+// The drawer library reads this deprecated export, which warns once per test file.
+const warnSpy = jest.spyOn(console, "warn").mockImplementation(() => {});
+void jest.requireActual("react-native").InteractionManager;
+warnSpy.mockRestore();

@@ -1,37 +1,49 @@
-import NativeDateTimePicker from "@react-native-community/datetimepicker";
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from "@react-native-community/datetimepicker";
+import { useEffect, useEffectEvent } from "react";
 import { Platform } from "react-native";
 
-import { deviceSystem } from "../system/device";
 import type { DateTimePicker, DateTimePickerProps } from "./types";
+import { deviceSystem } from "../system/device";
 
-const IOS_DISPLAYS = { date: "inline", time: "spinner" } as const;
+function getCommonProps({ mode, value, minimumDate, maximumDate }: DateTimePickerProps) {
+  return { mode, value, ...(minimumDate && { minimumDate }), ...(maximumDate && { maximumDate }) };
+}
 
-function DeviceDateTimePicker(props: DateTimePickerProps) {
-  const { mode, value, minimumDate, maximumDate, onChange, onDismiss } = props;
-  const commonProps = {
-    mode,
-    value,
-    ...(minimumDate && { minimumDate }),
-    ...(maximumDate && { maximumDate }),
-    onValueChange: (_event: unknown, date: Date) => onChange(date),
-    onDismiss,
-  };
-
-  if (Platform.OS === "android") {
-    const { uses24HourClock } = deviceSystem.getLocaleSettings();
-    return <NativeDateTimePicker {...commonProps} is24Hour={uses24HourClock} />;
-  }
+function IosDateTimePicker(props: DateTimePickerProps) {
   return (
     <NativeDateTimePicker
-      {...commonProps}
-      display={IOS_DISPLAYS[mode]}
+      {...getCommonProps(props)}
+      display={props.mode === "date" ? "inline" : "spinner"}
       themeVariant={props.colorScheme}
       accentColor={props.accentColor}
+      onValueChange={(_event, date) => props.onChange(date)}
     />
   );
 }
 
-export const deviceDateTimePicker: DateTimePicker = {
-  presentation: Platform.OS === "android" ? "dialog" : "inline",
-  Component: DeviceDateTimePicker,
-};
+/** The library's own component resets the open dialog whenever a callback prop changes. */
+function AndroidDateTimePicker(props: DateTimePickerProps) {
+  const handleChange = useEffectEvent(props.onChange);
+  const handleDismiss = useEffectEvent(props.onDismiss);
+  const getInitialProps = useEffectEvent(() => getCommonProps(props));
+
+  useEffect(() => {
+    const initialProps = getInitialProps();
+    DateTimePickerAndroid.open({
+      ...initialProps,
+      is24Hour: deviceSystem.getLocaleSettings().uses24HourClock,
+      onValueChange: (_event, date) => handleChange(date),
+      onDismiss: () => handleDismiss(),
+    });
+    return () => void DateTimePickerAndroid.dismiss(initialProps.mode);
+  }, []);
+
+  return null;
+}
+
+export const deviceDateTimePicker: DateTimePicker =
+  Platform.OS === "android"
+    ? { presentation: "dialog", Component: AndroidDateTimePicker }
+    : { presentation: "inline", Component: IosDateTimePicker };

@@ -8,8 +8,8 @@ import type { SqlExecutor } from "@/platform/sqlite/types";
 import { removeUnreferencedMedia } from "../attachments/mediaFiles";
 import { replaceAttachments } from "../attachments/replaceAttachments";
 import { getCurrentTime, type ServiceContext } from "../context";
-import { assertFreeSpace } from "../storage/freeSpace";
 import { findReadableLetter } from "./readLetters";
+import { assertFreeSpace } from "../storage/freeSpace";
 
 /** Returns null when `id` names no letter, or one that is no longer a draft. */
 export function getDraft(context: ServiceContext, id: string): Promise<ReadableLetter | null> {

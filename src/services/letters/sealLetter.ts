@@ -6,8 +6,8 @@ import { getSealViolations, toSealedCondition } from "@/domain/sealing";
 
 import { removeUnreferencedMedia } from "../attachments/mediaFiles";
 import { getCurrentTime, type ServiceContext } from "../context";
-import { assertFreeSpace } from "../storage/freeSpace";
 import { writeDraft } from "./drafts";
+import { assertFreeSpace } from "../storage/freeSpace";
 
 /** Saves `draft` and seals it in one transaction. */
 export async function sealLetter(context: ServiceContext, draft: DraftInput): Promise<void> {

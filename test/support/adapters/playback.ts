@@ -1,5 +1,5 @@
-import type { PlaybackAdapters } from "@/platform/playback/types";
 import type { FileSystem } from "@/platform/fileSystem/types";
+import type { PlaybackAdapters } from "@/platform/playback/types";
 
 export function createTestPlaybackAdapters(_fileSystem: FileSystem) {
   return {} satisfies PlaybackAdapters;

@@ -1,0 +1,21 @@
+import type { ServiceContext } from "@/services/context";
+import { refreshDay } from "@/shell/useDayChange";
+
+import { devClock } from "../devClock";
+import { loadSampleData } from "../sampleData/loadSampleData";
+
+/** The dev panel's actions. Browser tests and scripts reach them as the `devTools` global. */
+export function createDevTools(context: ServiceContext) {
+  return {
+    context,
+    loadSampleData: () => loadSampleData(context),
+    advanceDays(dayCount: number): Promise<void> {
+      devClock.advanceDays(dayCount);
+      return refreshDay(context);
+    },
+    resetClock(): Promise<void> {
+      devClock.reset();
+      return refreshDay(context);
+    },
+  };
+}

@@ -1,0 +1,4 @@
+import { createDeviceAdapters } from "@/platform/deviceAdapters";
+import { registerApp } from "@/registerApp";
+
+registerApp(createDeviceAdapters());

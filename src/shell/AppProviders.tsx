@@ -1,0 +1,47 @@
+import { StatusBar } from "expo-status-bar";
+import type { ReactNode } from "react";
+import { StyleSheet, useColorScheme } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+
+import { ErrorBoundary } from "@/components/ErrorBoundary";
+import { OverlayProvider } from "@/components/overlay/OverlayProvider";
+import type { Adapters } from "@/platform/adapters";
+import { AdaptersContext } from "@/platform/AdaptersContext";
+import { useSettings } from "@/state/settings";
+import { ThemeProvider } from "@/theme/ThemeProvider";
+
+import { JournalProvider } from "./JournalProvider";
+
+interface AppProvidersProps {
+  adapters: Adapters;
+  children: ReactNode;
+}
+
+export function AppProviders({ adapters, children }: AppProvidersProps) {
+  const appearance = useSettings((settings) => settings.appearance);
+  const systemColorScheme = useColorScheme() === "dark" ? "dark" : "light";
+  const colorScheme = appearance === "system" ? systemColorScheme : appearance;
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <AdaptersContext value={adapters}>
+            <ThemeProvider colorScheme={colorScheme}>
+              <StatusBar style={colorScheme === "dark" ? "light" : "dark"} />
+              <ErrorBoundary>
+                <JournalProvider>
+                  <OverlayProvider>{children}</OverlayProvider>
+                </JournalProvider>
+              </ErrorBoundary>
+            </ThemeProvider>
+          </AdaptersContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

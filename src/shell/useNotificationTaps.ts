@@ -1,0 +1,31 @@
+import { router, type Href } from "expo-router";
+import { useEffect } from "react";
+
+import type { NotificationTarget } from "@/domain/notificationPlan";
+import { useServiceContext } from "@/hooks/useServiceContext";
+import { unlockDueLetters } from "@/services/letters/unlockLetters";
+
+function getTargetRoute(target: NotificationTarget): Href {
+  switch (target.screen) {
+    case "letter":
+      return { pathname: "/letter/[id]", params: { id: target.letterId } };
+    case "review":
+      return "/review";
+    case "checkIn":
+      return "/check-in";
+  }
+}
+
+export function useNotificationTaps(): void {
+  const context = useServiceContext();
+
+  useEffect(
+    () =>
+      context.notifications.subscribeToTaps(async (target) => {
+        // The tap can arrive before the foreground event that would unlock its letter.
+        await unlockDueLetters(context).catch(console.error);
+        router.push(getTargetRoute(target));
+      }),
+    [context],
+  );
+}

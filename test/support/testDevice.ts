@@ -1,0 +1,67 @@
+import { randomUUID } from "node:crypto";
+import fs from "node:fs";
+import os from "node:os";
+import path from "node:path";
+
+import type { SqliteConnection } from "@/platform/sqlite/types";
+import type { ServiceContext } from "@/services/context";
+import { launchJournal } from "@/services/launch";
+
+import { createTestBackupAdapters } from "./adapters/backup";
+import { createTestBillingAdapters } from "./adapters/billing";
+import { createTestClock } from "./adapters/clock";
+import { createTestCloudAdapters } from "./adapters/cloud";
+import { createTestDocuments } from "./adapters/documents";
+import { createNodeFileSystem } from "./adapters/fileSystem";
+import { createTestMediaAdapters } from "./adapters/media";
+import { connectNodeSqlite } from "./adapters/sqlite";
+import { registerCleanup } from "./cleanup";
+import { createFakeNotifications } from "../../dev/notifications.fake";
+
+const DEFAULT_TIME = "2027-01-11T12:00:00";
+
+/**
+ * The service adapters of one phone: real SQLite and real files in a temporary directory, and
+ * fakes for the rest. Its data lasts across launches, until the test ends.
+ */
+export function createTestDevice(time = DEFAULT_TIME) {
+  const rootDirectory = fs.mkdtempSync(path.join(os.tmpdir(), "dear-later-"));
+  const databasePath = path.join(rootDirectory, "journal.db");
+  const fileSystem = createNodeFileSystem(rootDirectory);
+  const clock = createTestClock(time);
+  let connection: SqliteConnection | undefined;
+
+  registerCleanup(async () => {
+    await connection?.close();
+    fs.rmSync(rootDirectory, { recursive: true, force: true });
+  });
+
+  return {
+    rootDirectory,
+    databasePath,
+    clock,
+    fileSystem,
+    generateId: (): string => randomUUID(),
+    /** Closes the previous launch's connection, as the end of its process would. */
+    async connectSqlite(): Promise<SqliteConnection> {
+      await connection?.close();
+      connection = connectNodeSqlite(databasePath);
+      return connection;
+    },
+    documents: createTestDocuments(fileSystem),
+    notifications: createFakeNotifications(),
+    ...createTestBackupAdapters(fileSystem),
+    ...createTestBillingAdapters(clock),
+    ...createTestCloudAdapters(fileSystem),
+    ...createTestMediaAdapters(fileSystem),
+  };
+}
+
+export type TestDevice = ReturnType<typeof createTestDevice>;
+export type TestContext = TestDevice & ServiceContext;
+
+/** Launches the services, without screens. Pass an earlier result to relaunch on the same data. */
+export async function launchServices(device = createTestDevice()): Promise<TestContext> {
+  const { context } = await launchJournal(device);
+  return { ...device, ...context } as TestContext;
+}
