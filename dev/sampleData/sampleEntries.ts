@@ -1,4 +1,4 @@
-import type { Coordinates } from "@/domain/entry";
+import type { Coordinates } from "@/domain/coordinates";
 import type { MoodKey } from "@/domain/moods";
 
 export interface SampleEntry {

@@ -5,7 +5,7 @@ import { normalizeSearchText } from "@/domain/text";
 import type { SqlExecutor } from "@/platform/sqlite/types";
 
 import { listAttachments } from "./attachmentRepository";
-import { insertRows } from "./queries";
+import { getFirst, insertRows } from "./queries";
 
 export type EntryRow = Omit<EntryRecord, "eventTagIds">;
 
@@ -33,6 +33,14 @@ export async function loadEntryDetails(sql: SqlExecutor, rows: EntryRow[]): Prom
   }));
 }
 
+export async function findEntry(sql: SqlExecutor, id: string): Promise<Entry | null> {
+  const row = await getFirst<EntryRow>(sql, `SELECT ${ENTRY_COLUMNS} FROM entries WHERE id = ?`, [
+    id,
+  ]);
+  const [entry] = row ? await loadEntryDetails(sql, [row]) : [];
+  return entry ?? null;
+}
+
 /** The tags in `eventTagIds` must already exist. */
 export async function insertEntries(sql: SqlExecutor, entries: EntryRecord[]): Promise<void> {
   await insertRows(sql, "entries", entries, (entry) => ({
@@ -51,4 +59,9 @@ export async function insertEntries(sql: SqlExecutor, entries: EntryRecord[]): P
     entry.eventTagIds.map((tagId, position) => ({ entry_id: entry.id, tag_id: tagId, position })),
   );
   await insertRows(sql, "entry_tags", links, (link) => link);
+}
+
+/** Deletes the row and its tag links, but not its attachments. */
+export async function deleteEntryRow(sql: SqlExecutor, id: string): Promise<void> {
+  await sql.run("DELETE FROM entries WHERE id = ?", [id]);
 }

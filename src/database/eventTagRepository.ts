@@ -43,3 +43,12 @@ export function listEventTags(sql: SqlExecutor): Promise<EventTag[]> {
      ORDER BY last_used_at DESC, name_key`,
   );
 }
+
+/** Deletes the tags of `tagIds` that no entry uses. */
+export async function deleteUnusedEventTags(sql: SqlExecutor, tagIds: string[]): Promise<void> {
+  await sql.run(
+    `DELETE FROM event_tags WHERE id IN (SELECT value FROM json_each(?))
+     AND NOT EXISTS (SELECT 1 FROM entry_tags WHERE tag_id = event_tags.id)`,
+    [JSON.stringify(tagIds)],
+  );
+}

@@ -1,11 +1,9 @@
 import type { AttachmentFile } from "./attachment";
-import type { Instant, LocalDate } from "./dates";
+import { areCoordinatesValid, type Coordinates } from "./coordinates";
+import { localDateSchema, type Instant, type LocalDate } from "./dates";
+import { AppError, type ErrorCode } from "./errors";
+import { MAX_NOTE_LENGTH, MAX_TAG_NAME_LENGTH } from "./limits";
 import type { MoodKey } from "./moods";
-
-export interface Coordinates {
-  latitude: number;
-  longitude: number;
-}
 
 export interface EventTag {
   id: string;
@@ -48,4 +46,53 @@ export function normalizeTagName(name: string): string {
 /** Returns the key that makes tags unique. SQLite's NOCASE folds ASCII only. */
 export function getTagKey(name: string): string {
   return normalizeTagName(name).toLowerCase().toUpperCase();
+}
+
+/** The mood of a day's most recently created entry. */
+export interface DayMood {
+  date: LocalDate;
+  mood: MoodKey;
+  entryCount: number;
+}
+
+export function getEntryLocation(
+  entry: Pick<EntryRecord, "latitude" | "longitude">,
+): Coordinates | null {
+  const { latitude, longitude } = entry;
+  return latitude === null || longitude === null ? null : { latitude, longitude };
+}
+
+export function getNoteError(note: string): ErrorCode | null {
+  return note.length > MAX_NOTE_LENGTH ? "NOTE_TOO_LONG" : null;
+}
+
+export function getTagNameError(name: string): ErrorCode | null {
+  const { length } = normalizeTagName(name);
+  if (length === 0) return "TAG_NAME_REQUIRED";
+  return length > MAX_TAG_NAME_LENGTH ? "TAG_NAME_TOO_LONG" : null;
+}
+
+/** Throws an `AppError` for the first field of `input` that is out of range. */
+export function assertValidEntry(input: EntryInput): void {
+  if (!localDateSchema.safeParse(input.date).success) {
+    throw new AppError("ENTRY_DATE_INVALID", `date ${input.date} is not a YYYY-MM-DD day`);
+  }
+  const noteError = getNoteError(input.note);
+  if (noteError) {
+    throw new AppError(
+      noteError,
+      `note length ${input.note.length} exceeds MAX_NOTE_LENGTH ${MAX_NOTE_LENGTH}`,
+    );
+  }
+  for (const name of input.tagNames) {
+    const tagError = getTagNameError(name);
+    if (!tagError) continue;
+    throw new AppError(
+      tagError,
+      `tag name length ${normalizeTagName(name).length} is outside 1..${MAX_TAG_NAME_LENGTH}`,
+    );
+  }
+  if (input.location && !areCoordinatesValid(input.location)) {
+    throw new AppError("LOCATION_INVALID", "latitude is outside ±90 or longitude is outside ±180");
+  }
 }

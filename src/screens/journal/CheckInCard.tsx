@@ -1,0 +1,69 @@
+import { router } from "expo-router";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Card } from "@/components/Card";
+import { Notice } from "@/components/Notice";
+import { SettingsRow } from "@/components/SettingsRow";
+import type { DayMood } from "@/domain/entry";
+import { getErrorMessage } from "@/domain/errors";
+import { formatCount } from "@/domain/text";
+import { useQuery } from "@/hooks/useQuery";
+import { getWeekSummary } from "@/services/entries/summaries";
+import { useToday } from "@/state/today";
+import { SPACING } from "@/theme/tokens";
+
+import { WeekStrip } from "./WeekStrip";
+
+function getStatusText(dayMood: DayMood | undefined): { title: string; status: string } {
+  if (!dayMood) return { title: "How is today?", status: "You have not checked in yet" };
+  return {
+    title: `You feel ${dayMood.mood} today`,
+    status: `${formatCount(dayMood.entryCount, "check-in")} so far`,
+  };
+}
+
+/** Today's check-in status, with the last seven days once the journal has an entry. */
+export function CheckInCard() {
+  const today = useToday();
+  const { data: week, error, retry } = useQuery(getWeekSummary);
+
+  if (error) {
+    const action = { label: "Try again", onPress: retry };
+    return <Notice tone="error" message={getErrorMessage(error)} action={action} />;
+  }
+  if (!week) return null;
+
+  const { title, status } = getStatusText(week.moodsByDate[today]);
+  if (week.isJournalEmpty) {
+    return (
+      <Card style={styles.compactCard}>
+        <SettingsRow
+          icon="happy-outline"
+          title={title}
+          status={status}
+          onPress={() => router.push("/check-in")}
+        />
+      </Card>
+    );
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View>
+        <AppText role="heading" variant="bodyStrong">
+          {title}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {status}
+        </AppText>
+      </View>
+      <WeekStrip week={week} today={today} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md, paddingBottom: 14 },
+  compactCard: { paddingVertical: SPACING.xs },
+});

@@ -1,0 +1,72 @@
+import { router } from "expo-router";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Icon } from "@/components/Icon";
+import { MoodTile } from "@/components/MoodTile";
+import { PressableScale } from "@/components/PressableScale";
+import { formatDate, type LocalDate } from "@/domain/dates";
+import type { WeekSummary } from "@/services/entries/summaries";
+import { useTheme } from "@/theme/ThemeProvider";
+import { COMPACT_WIDTH, SPACING } from "@/theme/tokens";
+
+import { formatDayLabel } from "./dayLabels";
+
+interface WeekStripProps {
+  week: WeekSummary;
+  today: LocalDate;
+}
+
+/** A day with entries opens in the calendar, and a day without starts a check-in. */
+export function WeekStrip({ week, today }: WeekStripProps) {
+  const { colors } = useTheme();
+  const tileSize = useWindowDimensions().width < COMPACT_WIDTH ? 33 : 40;
+  const tileStyle = { width: tileSize, height: tileSize, borderRadius: tileSize / 3 };
+
+  return (
+    <View style={styles.strip}>
+      {week.dates.map((date) => {
+        const dayMood = week.moodsByDate[date];
+        const isToday = date === today;
+        const emptyStyle = isToday
+          ? [styles.todayTile, { borderColor: colors.textSecondary }]
+          : { backgroundColor: colors.fill };
+        return (
+          <PressableScale
+            key={date}
+            role="button"
+            label={formatDayLabel(date, dayMood)}
+            accessibilityHint={dayMood ? "Shows this day in the calendar" : "Adds a check-in"}
+            onPress={() =>
+              router.navigate({ pathname: dayMood ? "/calendar" : "/check-in", params: { date } })
+            }
+            style={styles.day}
+          >
+            {dayMood ? (
+              <MoodTile mood={dayMood.mood} size={tileSize} />
+            ) : (
+              <View style={[styles.emptyTile, tileStyle, emptyStyle]}>
+                {isToday && <Icon name="add" size={18} />}
+              </View>
+            )}
+            <AppText
+              variant={isToday ? "captionStrong" : "caption"}
+              color={isToday ? "textPrimary" : "textSecondary"}
+              maxFontSizeMultiplier={1.2}
+              numberOfLines={1}
+            >
+              {formatDate(date, "shortWeekday")}
+            </AppText>
+          </PressableScale>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: "row", marginHorizontal: -SPACING.sm },
+  day: { flex: 1, minWidth: 0, alignItems: "center", gap: SPACING.xs },
+  emptyTile: { alignItems: "center", justifyContent: "center" },
+  todayTile: { borderWidth: 1, borderStyle: "dashed" },
+});

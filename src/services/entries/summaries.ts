@@ -1,0 +1,127 @@
+import keyBy from "lodash/keyBy";
+import range from "lodash/range";
+import sumBy from "lodash/sumBy";
+
+import {
+  countEntriesByMood,
+  countEntriesByMoodAndTag,
+  countSealedLettersByDate,
+  filterDatesWithEntries,
+  findFirstEntryDate,
+  listDayMoods,
+  listSealedLettersOnDate,
+} from "@/database/calendarQueries";
+import { listEntryItemsOnDate } from "@/database/timelineQueries";
+import { addToDate, getDateDifference, getDateRange, type LocalDate } from "@/domain/dates";
+import type { DayMood, Entry } from "@/domain/entry";
+import type { LetterSummary } from "@/domain/letter";
+import type { MoodKey } from "@/domain/moods";
+
+import { getCurrentTime, type ServiceContext } from "../context";
+
+const WEEK_DAY_COUNT = 7;
+const MAX_TAGS_PER_MOOD = 3;
+const MAX_EARLIER_YEAR_COUNT = 3;
+const MAX_LETTERS_PER_DAY = 10;
+
+export type MoodsByDate = Partial<Record<LocalDate, DayMood>>;
+
+export interface WeekSummary {
+  /** The seven days that end today. */
+  dates: LocalDate[];
+  moodsByDate: MoodsByDate;
+  isJournalEmpty: boolean;
+}
+
+export interface MonthSummary {
+  moodsByDate: MoodsByDate;
+  /** The number of sealed letters that unlock on each day. */
+  letterCountsByDate: Partial<Record<LocalDate, number>>;
+  entryCount: number;
+}
+
+export interface MoodTotal {
+  mood: MoodKey;
+  entryCount: number;
+  /** The tags logged most often with `mood`, most frequent first. */
+  tags: { name: string; entryCount: number }[];
+}
+
+export interface YearSummary {
+  moodsByDate: MoodsByDate;
+  /** The moods that occur, most frequent first. */
+  moodTotals: MoodTotal[];
+  entryCount: number;
+}
+
+export function getWeekSummary(context: ServiceContext): Promise<WeekSummary> {
+  const { today } = getCurrentTime(context);
+  const start = addToDate(today, 1 - WEEK_DAY_COUNT, "day");
+  return context.database.read(async (sql) => ({
+    dates: range(WEEK_DAY_COUNT).map((dayIndex) => addToDate(start, dayIndex, "day")),
+    moodsByDate: keyBy(await listDayMoods(sql, { start, end: today }), "date"),
+    isJournalEmpty: (await findFirstEntryDate(sql)) === null,
+  }));
+}
+
+/** Summarises the month that contains `date`. */
+export function getMonthSummary(context: ServiceContext, date: LocalDate): Promise<MonthSummary> {
+  const month = getDateRange(date, "month");
+  return context.database.read(async (sql) => {
+    const dayMoods = await listDayMoods(sql, month);
+    const letterCounts = await countSealedLettersByDate(sql, month);
+    return {
+      moodsByDate: keyBy(dayMoods, "date"),
+      letterCountsByDate: Object.fromEntries(
+        letterCounts.map((day) => [day.date, day.letterCount]),
+      ),
+      entryCount: sumBy(dayMoods, "entryCount"),
+    };
+  });
+}
+
+/** Summarises the year that contains `date`. */
+export function getYearSummary(context: ServiceContext, date: LocalDate): Promise<YearSummary> {
+  const year = getDateRange(date, "year");
+  return context.database.read(async (sql) => {
+    const moodCounts = await countEntriesByMood(sql, year);
+    const tagCounts = await countEntriesByMoodAndTag(sql, year);
+    return {
+      moodsByDate: keyBy(await listDayMoods(sql, year), "date"),
+      moodTotals: moodCounts.map((moodCount) => ({
+        ...moodCount,
+        tags: tagCounts
+          .filter((tagCount) => tagCount.mood === moodCount.mood)
+          .slice(0, MAX_TAGS_PER_MOOD)
+          .map(({ name, entryCount }) => ({ name, entryCount })),
+      })),
+      entryCount: sumBy(moodCounts, "entryCount"),
+    };
+  });
+}
+
+/** Returns up to `MAX_LETTERS_PER_DAY` of the sealed letters that unlock on `date`. */
+export function getLettersOpeningOn(
+  context: ServiceContext,
+  date: LocalDate,
+): Promise<LetterSummary[]> {
+  return context.database.read((sql) => listSealedLettersOnDate(sql, date, MAX_LETTERS_PER_DAY));
+}
+
+/** Returns the latest entry of today's month and day in each of the nearest earlier years. */
+export function getEntriesOnThisDay(context: ServiceContext): Promise<Entry[]> {
+  const { today } = getCurrentTime(context);
+  return context.database.read(async (sql) => {
+    const firstDate = (await findFirstEntryDate(sql)) ?? today;
+    const yearCount = Math.max(0, getDateDifference(firstDate, today, "year"));
+    // On 29 February, a year without that day contributes 28 February.
+    const dates = range(yearCount).map((yearIndex) => addToDate(today, -1 - yearIndex, "year"));
+
+    const entries: Entry[] = [];
+    for (const date of await filterDatesWithEntries(sql, dates, MAX_EARLIER_YEAR_COUNT)) {
+      const items = await listEntryItemsOnDate(sql, date, { cursor: null, limit: 1 });
+      entries.push(...items.map((item) => item.entry));
+    }
+    return entries;
+  });
+}
