@@ -1,1 +1,31 @@
-export type MediaAdapters = object;
+export type MediaSource = "library" | "camera";
+
+export interface PickedVideo {
+  /** A copy in the cache directory, which the caller removes. */
+  uri: string;
+  name: string | null;
+  mimeType: string | null;
+  durationSec: number | null;
+}
+
+/** The pickers need no photo-library permission. The camera throws `CAMERA_DENIED`. */
+export interface Media {
+  /**
+   * Returns the URIs of copies in the cache directory, which the caller removes, or none when the
+   * user cancels. Some Android pickers ignore `maxCount`.
+   */
+  pickPhotos(source: MediaSource, maxCount: number): Promise<string[]>;
+  /** Returns null when the user cancels. */
+  pickVideo(source: MediaSource): Promise<PickedVideo | null>;
+  /**
+   * Writes an upright JPEG of `getStoredPhotoSize`, without the metadata of `uri`, into the cache
+   * directory. Returns its URI.
+   */
+  encodePhoto(uri: string): Promise<string>;
+  /** Adds a photo or video to the photo library. Throws `PHOTO_LIBRARY_DENIED`. */
+  saveToLibrary(uri: string): Promise<void>;
+}
+
+export interface MediaAdapters {
+  media: Media;
+}

@@ -1,0 +1,33 @@
+import type { AttachmentFile, OwnerType } from "./attachment";
+import { MAX_MEMBER_ATTACHMENT_COUNT, MAX_PHOTO_COUNT } from "./limits";
+
+export const MAX_PHOTO_EDGE_PX = 2_560;
+
+export interface ImageSize {
+  width: number;
+  height: number;
+}
+
+/** Scales `size` down so that its long edge is at most `MAX_PHOTO_EDGE_PX`. It never scales up. */
+export function getStoredPhotoSize({ width, height }: ImageSize): ImageSize {
+  const scale = Math.min(1, MAX_PHOTO_EDGE_PX / Math.max(width, height));
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+}
+
+/** An open form: its owner type, and the files that it already holds. */
+export interface AttachmentForm {
+  ownerType: OwnerType;
+  attachments: AttachmentFile[];
+}
+
+/** Media that a lapsed member added earlier does not count against the photo limit. */
+export function getRemainingCount(form: AttachmentForm, isMember: boolean): number {
+  const remainingTotal = MAX_MEMBER_ATTACHMENT_COUNT - form.attachments.length;
+  if (isMember && form.ownerType === "letter") return Math.max(0, remainingTotal);
+
+  const photoCount = form.attachments.filter((file) => file.type === "photo").length;
+  return Math.max(0, Math.min(remainingTotal, MAX_PHOTO_COUNT - photoCount));
+}
