@@ -18,10 +18,6 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 175, height: 100 }),
 }));
 
-afterEach(() => {
-  jest.useRealTimers();
-});
-
 // The drawer library reads this deprecated export, which warns once per test file.
 const warnSpy = jest.spyOn(console, "warn").mockImplementation(() => {});
 void jest.requireActual("react-native").InteractionManager;
