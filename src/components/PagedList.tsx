@@ -20,7 +20,10 @@ interface PagedQuery<Item> {
   hasMore: boolean;
 }
 
-interface PagedListProps<Item> extends Pick<FlashListProps<Item>, "getItemType" | "testID"> {
+interface PagedListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  "getItemType" | "onViewableItemsChanged" | "testID"
+> {
   query: PagedQuery<Item>;
   renderItem: (info: { item: Item; index: number }) => ReactNode;
   keyExtractor: (item: Item) => string;

@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
@@ -18,17 +17,13 @@ import { connectNodeSqlite } from "./adapters/sqlite";
 import { registerCleanup } from "./cleanup";
 import { createFakeNotifications } from "../../dev/notifications.fake";
 
-const DEFAULT_TIME = "2027-01-11T12:00:00";
-
 /**
  * The service adapters of one phone: real SQLite and real files in a temporary directory, and
  * fakes for the rest. Its data lasts across launches, until the test ends.
  */
-export function createTestDevice(time = DEFAULT_TIME) {
+export function createTestDevice(time?: string) {
   const rootDirectory = fs.mkdtempSync(path.join(os.tmpdir(), "dear-later-"));
   const databasePath = path.join(rootDirectory, "journal.db");
-  const fileSystem = createNodeFileSystem(rootDirectory);
-  const clock = createTestClock(time);
   let connection: SqliteConnection | undefined;
 
   registerCleanup(async () => {
@@ -39,21 +34,13 @@ export function createTestDevice(time = DEFAULT_TIME) {
   return {
     rootDirectory,
     databasePath,
-    clock,
-    fileSystem,
-    generateId: (): string => randomUUID(),
+    ...createTestServiceAdapters(rootDirectory, time),
     /** Closes the previous launch's connection, as the end of its process would. */
     async connectSqlite(): Promise<SqliteConnection> {
       await connection?.close();
       connection = connectNodeSqlite(databasePath);
       return connection;
     },
-    documents: createTestDocuments(fileSystem),
-    notifications: createFakeNotifications(),
-    ...createTestBackupAdapters(fileSystem),
-    ...createTestBillingAdapters(clock),
-    ...createTestCloudAdapters(fileSystem),
-    ...createTestMediaAdapters(fileSystem),
   };
 }
 

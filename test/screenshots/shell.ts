@@ -1,0 +1,9 @@
+import type { Scene } from "./scene";
+
+export const shellScenes: Scene[] = [
+  {
+    name: "drawer",
+    prepare: ({ page }) => page.getByRole("button", { name: "Open menu" }).click(),
+  },
+  { name: "not-found", hasSampleData: false, prepare: ({ goto }) => goto("/unknown") },
+];
