@@ -1,1 +1,6 @@
-export const MEMBERSHIP_ERROR_MESSAGES = {};
+export const MEMBERSHIP_ERROR_MESSAGES = {
+  BILLING_UNREACHABLE: "The store couldn't be reached. Check your connection, then try again.",
+  BILLING_REFUSED:
+    "The store didn't accept that. Check your store account and payment method, then try again.",
+  BILLING_UNVERIFIED: "The store couldn't confirm your purchase. Try Restore purchases.",
+};

@@ -1,1 +1,30 @@
-export type BillingAdapters = object;
+import type {
+  Product,
+  PurchaseResult,
+  RestoreResult,
+  StoreEntitlement,
+} from "@/domain/subscription";
+
+export interface Storefront {
+  /** Reads well after "your" and before "account". */
+  name: string;
+  manageSubscriptionUrl: string;
+  termsUrl: string;
+}
+
+/** Each call rejects with `BILLING_UNREACHABLE`, `BILLING_REFUSED` or `BILLING_UNVERIFIED`. */
+export interface Billing {
+  storefront: Storefront;
+  getProducts(): Promise<Product[]>;
+  purchase(productId: string): Promise<PurchaseResult>;
+  /** May ask the user to sign in, so only "Restore purchases" calls it. */
+  restore(): Promise<RestoreResult>;
+  /** Never prompts. */
+  getEntitlement(): Promise<StoreEntitlement>;
+  /** Calls `listener` after a renewal, a refund or an approval. Returns the unsubscribe function. */
+  subscribeToUpdates(listener: () => void): () => void;
+}
+
+export interface BillingAdapters {
+  billing: Billing;
+}

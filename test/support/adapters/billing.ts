@@ -1,6 +1,9 @@
 import type { BillingAdapters } from "@/platform/billing/types";
 import type { Clock } from "@/platform/clock";
 
-export function createTestBillingAdapters(_clock: Clock) {
-  return {} satisfies BillingAdapters;
+import { createFakeBilling } from "../../../dev/billing.fake";
+
+/** To launch the app as a member, call `device.billing.startSubscription()` first. */
+export function createTestBillingAdapters(clock: Clock) {
+  return { billing: createFakeBilling(clock) } satisfies BillingAdapters;
 }

@@ -1,0 +1,118 @@
+import { AppError, type ErrorCode } from "@/domain/errors";
+import {
+  PRODUCT_IDS,
+  type BillingPeriod,
+  type PurchaseResult,
+  type StoreEntitlement,
+} from "@/domain/subscription";
+
+import type { NativePurchase, StoreBillingModule } from "./nativeModule";
+import type { Billing, Storefront } from "./types";
+
+const ALL_PRODUCT_IDS = Object.values(PRODUCT_IDS);
+
+const PERIOD_UNITS: Record<string, BillingPeriod["unit"]> = {
+  D: "day",
+  W: "week",
+  M: "month",
+  Y: "year",
+};
+
+const ERROR_CODES: Record<string, ErrorCode> = {
+  ERR_STORE_UNREACHABLE: "BILLING_UNREACHABLE",
+  ERR_STORE_REFUSED: "BILLING_REFUSED",
+  ERR_STORE_UNVERIFIED: "BILLING_UNVERIFIED",
+};
+
+function getNativeCode(error: unknown): string {
+  return error instanceof Error && "code" in error ? String(error.code) : "";
+}
+
+function rethrowAsAppError(error: unknown): never {
+  const nativeCode = getNativeCode(error);
+  const code = ERROR_CODES[nativeCode];
+  throw code
+    ? new AppError(code, `StoreBilling rejected with ${nativeCode}`, { cause: error })
+    : error;
+}
+
+function handleCancellation(error: unknown): { status: "cancelled" } {
+  if (getNativeCode(error) === "ERR_STORE_CANCELLED") return { status: "cancelled" };
+  return rethrowAsAppError(error);
+}
+
+function parsePeriod(duration: string): BillingPeriod {
+  const [, count, designator = ""] = /^P(\d+)([A-Z])$/.exec(duration) ?? [];
+  const unit = PERIOD_UNITS[designator];
+  if (!unit) throw new Error(`Billing period "${duration}" is not a single-unit ISO 8601 duration`);
+  return { unit, count: Number(count) };
+}
+
+function toStoreEntitlement(purchases: NativePurchase[]): StoreEntitlement {
+  const active = purchases.find(({ state }) => state === "purchased");
+  if (active) {
+    const expiresAt = active.expiresAtMs ? new Date(active.expiresAtMs).toISOString() : null;
+    return { status: "subscribed", productId: active.productId, expiresAt };
+  }
+  const isPending = purchases.some(({ state }) => state === "pending");
+  return { status: isPending ? "pending" : "notSubscribed" };
+}
+
+async function queryEntitlement(store: StoreBillingModule): Promise<StoreEntitlement> {
+  const purchases = (await store.getPurchases()).filter(({ productId }) =>
+    ALL_PRODUCT_IDS.includes(productId),
+  );
+  for (const { state, needsAcknowledgement, token } of purchases) {
+    // Play refunds a purchase that is not acknowledged in three days. The writer has paid, so a
+    // failure here does not withhold the membership, and the next query retries it.
+    if (state === "purchased" && needsAcknowledgement) {
+      await store.acknowledge(token).catch(console.warn);
+    }
+  }
+  return toStoreEntitlement(purchases);
+}
+
+async function confirmEntitlement(store: StoreBillingModule): Promise<StoreEntitlement> {
+  const entitlement = await queryEntitlement(store);
+  // Offline, both stores answer from a cache that lacks the latest renewal. The product request
+  // then rejects, so the stored entitlement keeps its three days of grace.
+  if (entitlement.status === "notSubscribed") await store.getProducts(ALL_PRODUCT_IDS);
+  return entitlement;
+}
+
+async function purchaseProduct(
+  store: StoreBillingModule,
+  productId: string,
+): Promise<PurchaseResult> {
+  if ((await store.purchase(productId)) === "pending") return { status: "pending" };
+  const entitlement = await queryEntitlement(store);
+  if (entitlement.status !== "notSubscribed") return entitlement;
+  throw new AppError("BILLING_UNVERIFIED", `productId ${productId} is not active after purchase`);
+}
+
+/** `getModule` is called on first use, so construction succeeds in a build without the module. */
+export function createStoreBilling(
+  getModule: () => StoreBillingModule,
+  storefront: Storefront,
+): Billing {
+  return {
+    storefront,
+    async getProducts() {
+      const products = await getModule().getProducts(ALL_PRODUCT_IDS).catch(rethrowAsAppError);
+      return products.map((product) => ({ ...product, period: parsePeriod(product.period) }));
+    },
+    purchase: (productId) => purchaseProduct(getModule(), productId).catch(handleCancellation),
+    restore() {
+      const store = getModule();
+      return store
+        .sync()
+        .then(() => confirmEntitlement(store))
+        .catch(handleCancellation);
+    },
+    getEntitlement: () => confirmEntitlement(getModule()).catch(rethrowAsAppError),
+    subscribeToUpdates(listener) {
+      const subscription = getModule().addListener("onPurchasesChange", listener);
+      return () => subscription.remove();
+    },
+  };
+}

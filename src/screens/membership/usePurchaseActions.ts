@@ -1,0 +1,44 @@
+import { useState } from "react";
+
+import { useToast } from "@/components/overlay/useToast";
+import { AppError, getErrorMessage } from "@/domain/errors";
+import { useAction } from "@/hooks/useAction";
+import { useServiceContext } from "@/hooks/useServiceContext";
+import { useAdapters } from "@/platform/AdaptersContext";
+import { purchaseMembership, restorePurchases } from "@/services/membership/membership";
+import { recordStoreAnswer } from "@/state/billingStatus";
+
+const RESTORE_MESSAGES = {
+  subscribed: "Your membership is restored.",
+  pending: "Your purchase is still waiting for approval.",
+  notSubscribed: "No active membership was found for this store account.",
+};
+
+export function usePurchaseActions() {
+  const context = useServiceContext();
+  const { system } = useAdapters();
+  const showToast = useToast();
+  // A toast could expire behind the store's own sheet, so a failed purchase stays on screen.
+  const [purchaseErrorMessage, setPurchaseErrorMessage] = useState<string | null>(null);
+
+  const purchase = useAction(async (productId: string) => {
+    setPurchaseErrorMessage(null);
+    try {
+      const result = await purchaseMembership(context, productId);
+      recordStoreAnswer(result);
+      if (result.status === "subscribed") system.playHaptic("success");
+    } catch (error) {
+      if (!(error instanceof AppError)) throw error;
+      setPurchaseErrorMessage(getErrorMessage(error));
+    }
+  });
+
+  const restore = useAction(async () => {
+    setPurchaseErrorMessage(null);
+    const result = await restorePurchases(context);
+    recordStoreAnswer(result);
+    if (result.status !== "cancelled") showToast(RESTORE_MESSAGES[result.status]);
+  });
+
+  return { purchase, restore, purchaseErrorMessage };
+}
