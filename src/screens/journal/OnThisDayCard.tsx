@@ -59,7 +59,9 @@ function EarlierEntryRow({ entry, today }: { entry: Entry; today: LocalDate }) {
       role="button"
       label={`${title}. ${summary}`}
       accessibilityHint="Shows this day in the calendar"
-      onPress={() => router.navigate({ pathname: "/calendar", params: { date: entry.date } })}
+      onPress={() =>
+        router.navigate({ pathname: "/calendar", params: { date: entry.date, unit: "month" } })
+      }
       style={styles.row}
     >
       <MoodTile mood={entry.mood} />

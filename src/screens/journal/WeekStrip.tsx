@@ -38,7 +38,9 @@ export function WeekStrip({ week, today }: WeekStripProps) {
             label={formatDayLabel(date, dayMood)}
             accessibilityHint={dayMood ? "Shows this day in the calendar" : "Adds a check-in"}
             onPress={() =>
-              router.navigate({ pathname: dayMood ? "/calendar" : "/check-in", params: { date } })
+              dayMood
+                ? router.navigate({ pathname: "/calendar", params: { date, unit: "month" } })
+                : router.push({ pathname: "/check-in", params: { date } })
             }
             style={styles.day}
           >

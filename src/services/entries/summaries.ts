@@ -37,7 +37,6 @@ export interface MonthSummary {
   moodsByDate: MoodsByDate;
   /** The number of sealed letters that unlock on each day. */
   letterCountsByDate: Partial<Record<LocalDate, number>>;
-  entryCount: number;
 }
 
 export interface MoodTotal {
@@ -51,7 +50,6 @@ export interface YearSummary {
   moodsByDate: MoodsByDate;
   /** The moods that occur, most frequent first. */
   moodTotals: MoodTotal[];
-  entryCount: number;
 }
 
 export function getWeekSummary(context: ServiceContext): Promise<WeekSummary> {
@@ -62,6 +60,16 @@ export function getWeekSummary(context: ServiceContext): Promise<WeekSummary> {
     moodsByDate: keyBy(await listDayMoods(sql, { start, end: today }), "date"),
     isJournalEmpty: (await findFirstEntryDate(sql)) === null,
   }));
+}
+
+/** Counts the entries of the month or year that contains `date`. */
+export async function getEntryCount(
+  context: ServiceContext,
+  date: LocalDate,
+  unit: "month" | "year",
+): Promise<number> {
+  const period = getDateRange(date, unit);
+  return sumBy(await context.database.read((sql) => countEntriesByMood(sql, period)), "entryCount");
 }
 
 /** Summarises the month that contains `date`. */
@@ -75,7 +83,6 @@ export function getMonthSummary(context: ServiceContext, date: LocalDate): Promi
       letterCountsByDate: Object.fromEntries(
         letterCounts.map((day) => [day.date, day.letterCount]),
       ),
-      entryCount: sumBy(dayMoods, "entryCount"),
     };
   });
 }
@@ -95,7 +102,6 @@ export function getYearSummary(context: ServiceContext, date: LocalDate): Promis
           .slice(0, MAX_TAGS_PER_MOOD)
           .map(({ name, entryCount }) => ({ name, entryCount })),
       })),
-      entryCount: sumBy(moodCounts, "entryCount"),
     };
   });
 }

@@ -1,5 +1,0 @@
-import type { LocationAdapters } from "@/platform/location/types";
-
-export function createBrowserLocationAdapters(): LocationAdapters {
-  return {};
-}

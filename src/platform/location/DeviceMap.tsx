@@ -1,0 +1,44 @@
+import { useEffect, useRef } from "react";
+import { StyleSheet } from "react-native";
+import MapView, { Marker } from "react-native-maps";
+
+import type { Coordinates } from "@/domain/coordinates";
+
+import type { LocationMapProps } from "./types";
+
+const WORLD_REGION = { latitude: 25, longitude: 0, latitudeDelta: 120, longitudeDelta: 120 };
+const STREET_SPAN = { latitudeDelta: 0.02, longitudeDelta: 0.02 };
+
+export function DeviceMap({ coordinates, colorScheme, onPick }: LocationMapProps) {
+  const mapRef = useRef<MapView>(null);
+  const isReady = useRef(false);
+  const latitude = coordinates?.latitude;
+  const longitude = coordinates?.longitude;
+
+  useEffect(() => {
+    if (!isReady.current || latitude === undefined || longitude === undefined) return;
+    mapRef.current?.animateCamera({ center: { latitude, longitude } });
+  }, [latitude, longitude]);
+
+  function handlePress(event: { nativeEvent: { coordinate: Coordinates } }): void {
+    onPick?.(event.nativeEvent.coordinate);
+  }
+
+  return (
+    <MapView
+      ref={mapRef}
+      initialRegion={coordinates ? { ...coordinates, ...STREET_SPAN } : WORLD_REGION}
+      userInterfaceStyle={colorScheme}
+      toolbarEnabled={false}
+      onMapReady={() => {
+        isReady.current = true;
+      }}
+      onPress={handlePress}
+      // Google Maps reports a tap on a labelled place here instead of through onPress.
+      onPoiClick={handlePress}
+      style={StyleSheet.absoluteFill}
+    >
+      {coordinates && <Marker coordinate={coordinates} />}
+    </MapView>
+  );
+}

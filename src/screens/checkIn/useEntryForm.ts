@@ -1,0 +1,87 @@
+import { router } from "expo-router";
+import isEqual from "lodash/isEqual";
+import { useState } from "react";
+
+import { useConfirm } from "@/components/overlay/useConfirm";
+import { useToast } from "@/components/overlay/useToast";
+import type { LocalDate } from "@/domain/dates";
+import type { Entry } from "@/domain/entry";
+import { AppError } from "@/domain/errors";
+import type { LetterSummary } from "@/domain/letter";
+import { useAction } from "@/hooks/useAction";
+import { useServiceContext } from "@/hooks/useServiceContext";
+import { useAdapters } from "@/platform/AdaptersContext";
+import { deleteEntry } from "@/services/entries/deleteEntry";
+import { saveEntry } from "@/services/entries/saveEntry";
+
+import { getAllTagNames, getInitialValues, type EntryFormValues } from "./entryFormValues";
+import { useDiscardGuard } from "./useDiscardGuard";
+import { useUnsavedPhotoCleanup } from "./useUnsavedPhotoCleanup";
+
+export function closeForm(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace("/");
+}
+
+/** The state and actions of the form for `entry`, or for a new entry when it is null. */
+export function useEntryForm(entry: Entry | null, initialDate: LocalDate) {
+  const context = useServiceContext();
+  const { system } = useAdapters();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const [id] = useState(() => entry?.id ?? context.generateId());
+  const [initialValues] = useState(() => getInitialValues(entry, initialDate));
+  const [values, setValues] = useState(initialValues);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [isAddingPhotos, setIsAddingPhotos] = useState(false);
+  const [unlockedLetters, setUnlockedLetters] = useState<LetterSummary[]>([]);
+
+  const save = useAction(async () => {
+    const { date, mood, note, photos, location } = values;
+    setHasSubmitted(true);
+    if (mood === null) throw new AppError("ENTRY_MOOD_REQUIRED", "mood is null");
+
+    const tagNames = getAllTagNames(values);
+    const letters = await saveEntry(context, { id, date, mood, note, tagNames, photos, location });
+    system.playHaptic("success");
+    allowExit();
+    if (letters.length > 0) return setUnlockedLetters(letters);
+    showToast("Check-in saved");
+    closeForm();
+  });
+
+  const remove = useAction(async () => {
+    const isConfirmed = await confirm({
+      title: "Delete this check-in?",
+      message: "Its note and photos go with it. This can’t be undone.",
+      confirmLabel: "Delete",
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteEntry(context, id);
+    allowExit();
+    showToast("Check-in deleted");
+    closeForm();
+  });
+
+  const allowExit = useDiscardGuard({
+    hasChanges: isAddingPhotos || !isEqual(values, initialValues),
+    isSaving: save.isRunning,
+  });
+  useUnsavedPhotoCleanup(values.photos);
+
+  function updateValues(changes: Partial<EntryFormValues>): void {
+    setValues((currentValues) => ({ ...currentValues, ...changes }));
+  }
+
+  return {
+    values,
+    updateValues,
+    isMoodMissing: hasSubmitted && values.mood === null,
+    isAddingPhotos,
+    setIsAddingPhotos,
+    unlockedLetters,
+    save,
+    remove,
+  };
+}
