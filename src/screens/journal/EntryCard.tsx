@@ -17,6 +17,7 @@ import { SPACING } from "@/theme/tokens";
 import { PhotoGallery } from "../attachments/PhotoGallery";
 
 const MAX_NOTE_LINE_COUNT = 8;
+const MAX_THUMBNAIL_COUNT = 3;
 
 /** The text opens the editor. Photos and the place are siblings of it, so no button is nested. */
 export function EntryCard({ entry }: { entry: Entry }) {
@@ -51,7 +52,7 @@ export function EntryCard({ entry }: { entry: Entry }) {
         </View>
         {note ? <AppText numberOfLines={MAX_NOTE_LINE_COUNT}>{note}</AppText> : null}
       </PressableScale>
-      {entry.photos.length > 0 && <PhotoGallery key={entry.id} attachments={entry.photos} />}
+      <PhotoGallery attachments={entry.photos} maxVisibleCount={MAX_THUMBNAIL_COUNT} />
       {(entry.tags.length > 0 || location) && (
         <ChipRow>
           {entry.tags.map((tag) => (
