@@ -10,7 +10,7 @@ export type TestEditorController = {
   commands: EditorCommand[];
   /** When false, a page that mounts never finishes loading. */
   shouldLoad: boolean;
-  /** When true, events stay in transit until the app sends `flush`. */
+  /** When true, `change` events stay in transit until the app sends `flush`. */
   shouldDelayEvents: boolean;
   /** Sends `event` from the mounted page. */
   emitEvent(event: EditorEvent): void;
@@ -45,6 +45,7 @@ export function createTestEditorAdapters(): EditorAdapters & { editor: TestEdito
 
     function changeText(nextText: string, html = convertTextToHtml(nextText)) {
       setText(nextText);
+      onEvent({ type: "status", status: { activeFormats: [], canUndo: true, isFocused: true } });
       if (editor.shouldDelayEvents) delayedEvents.current.push({ type: "change", html });
       else onEvent({ type: "change", html });
     }

@@ -1,0 +1,149 @@
+import { useMemo, useState } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useStore } from "zustand";
+
+import { Button } from "@/components/Button";
+import { SealingAnimation } from "@/components/envelope/SealingAnimation";
+import { FooterActions } from "@/components/FooterActions";
+import { IconButton } from "@/components/IconButton";
+import { Screen } from "@/components/Screen";
+import { useServiceContext } from "@/hooks/useServiceContext";
+import { useAdapters } from "@/platform/AdaptersContext";
+import type { EditorAppearance } from "@/platform/editor/protocol";
+import { useTheme } from "@/theme/ThemeProvider";
+import { SIZES, SPACING } from "@/theme/tokens";
+
+import { BodyCounter } from "./BodyCounter";
+import { ComposeHeader } from "./ComposeHeader";
+import { ConditionFields } from "./ConditionFields";
+import { DraftAttachments } from "./DraftAttachments";
+import { createDraftStore } from "./draftStore";
+import { KeyboardToolbar } from "./KeyboardToolbar";
+import { LetterPaper } from "./LetterPaper";
+import type { EditableSource } from "./loadComposeSource";
+import { SaveErrorNotice } from "./SaveErrorNotice";
+import { useComposeActions } from "./useComposeActions";
+import { useFormScroll } from "./useFormScroll";
+import { useLeaveGuard } from "./useLeaveGuard";
+import { useRichTextEditor } from "./useRichTextEditor";
+
+function useEditorAppearance(): EditorAppearance {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+
+  return useMemo(
+    () => ({
+      textColor: colors.textPrimary,
+      secondaryTextColor: colors.textSecondary,
+      accentColor: colors.accent,
+      fontScale,
+      placeholder: "Dear future me,",
+    }),
+    [colors, fontScale],
+  );
+}
+
+function getScreenTitle({ isStored, replyToTitle }: EditableSource): string {
+  if (replyToTitle !== null) return "Write back";
+  return isStored ? "Your draft" : "New letter";
+}
+
+export function ComposeForm({ source }: { source: EditableSource }) {
+  const context = useServiceContext();
+  const { system } = useAdapters();
+  const [store] = useState(() => createDraftStore(context, source.draft, source.isStored));
+  const [isAttaching, setIsAttaching] = useState(false);
+  const isStored = useStore(store, (state) => state.isStored);
+  const { scrollViewProps, contentProps, scroll } = useFormScroll();
+  const editor = useRichTextEditor({
+    appearance: useEditorAppearance(),
+    getHtml: () => store.getState().draft.body,
+    onChange: (body) => store.getState().updateDraft({ body }),
+    onCaretMove: (bounds) => scroll.scrollToTarget("editor", bounds),
+  });
+  const { save, seal, finishSealing, remove, sealedLetter } = useComposeActions(
+    store,
+    editor,
+    scroll,
+  );
+  useLeaveGuard(store, editor, isAttaching);
+
+  // While the body is typed in, the toolbar takes the footer's place and Seal moves to the header.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isTypingBody = isKeyboardVisible && editor.status.isFocused;
+
+  /** `Keyboard.dismiss`, which sheets and the scroll view call, does not reach a WebView. */
+  function blurEditor() {
+    editor.sendCommand({ type: "blur" });
+  }
+
+  const headerAction = isTypingBody ? (
+    <Button label="Seal" disabled={isAttaching} onPress={seal.run} style={styles.headerButton} />
+  ) : (
+    isStored && <IconButton icon="trash-outline" label="Delete draft" onPress={remove.run} />
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <ComposeHeader store={store} title={getScreenTitle(source)} trailing={headerAction} />
+      }
+      footer={
+        <>
+          <SaveErrorNotice store={store} />
+          <BodyCounter store={store} />
+          {isTypingBody ? (
+            <KeyboardToolbar editor={editor} onDismiss={blurEditor} />
+          ) : (
+            <FooterActions>
+              <Button
+                label="Save draft"
+                variant="secondary"
+                disabled={isAttaching}
+                onPress={save.run}
+              />
+              <Button label="Seal" disabled={isAttaching} onPress={seal.run} />
+            </FooterActions>
+          )}
+        </>
+      }
+    >
+      <ScrollView {...scrollViewProps} keyboardShouldPersistTaps="handled">
+        <View {...contentProps} style={styles.content}>
+          <LetterPaper
+            store={store}
+            editor={editor}
+            scroll={scroll}
+            replyToTitle={source.replyToTitle}
+            isToolbarVisible={!isTypingBody}
+          />
+          <View style={styles.sections} onTouchEnd={blurEditor}>
+            <ConditionFields store={store} scroll={scroll} />
+            <DraftAttachments store={store} onBusyChange={setIsAttaching} />
+          </View>
+        </View>
+      </ScrollView>
+      {sealedLetter && (
+        <SealingAnimation
+          kind={sealedLetter.kind}
+          title={sealedLetter.title}
+          onStamp={() => system.playHaptic("impact")}
+          onFinish={finishSealing.run}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: SPACING.cardGap,
+    paddingHorizontal: SPACING.screen,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.lg,
+  },
+  sections: { gap: SPACING.cardGap },
+  headerButton: { minHeight: SIZES.touchTarget },
+});

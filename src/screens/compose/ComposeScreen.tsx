@@ -1,0 +1,42 @@
+import { Redirect, useLocalSearchParams } from "expo-router";
+import { useEffect, useState } from "react";
+
+import { QueryView } from "@/components/QueryView";
+import { Screen } from "@/components/Screen";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { toError } from "@/domain/errors";
+import { useServiceContext } from "@/hooks/useServiceContext";
+
+import { ComposeForm } from "./ComposeForm";
+import { type ComposeParams, type ComposeSource, loadComposeSource } from "./loadComposeSource";
+
+export function ComposeScreen() {
+  const { id, replyTo } = useLocalSearchParams<{ id?: string; replyTo?: string }>();
+
+  // A deep link can change the parameters of this route; the key then starts a new form.
+  return <ComposeLoader key={`${id}/${replyTo}`} id={id} replyTo={replyTo} />;
+}
+
+/** Loads once. `useQuery` would load again after each autosave, but the form owns the draft. */
+function ComposeLoader({ id, replyTo }: ComposeParams) {
+  const context = useServiceContext();
+  const [source, setSource] = useState<ComposeSource>();
+  const [error, setError] = useState<Error | null>(null);
+
+  useEffect(() => {
+    if (source || error) return;
+    loadComposeSource(context, { id, replyTo }).then(setSource, (thrown) =>
+      setError(toError(thrown)),
+    );
+  }, [context, error, id, replyTo, source]);
+
+  if (source?.type === "editable") return <ComposeForm source={source} />;
+
+  return (
+    <Screen header={<ScreenHeader leading="close" />}>
+      <QueryView query={{ data: source, error, retry: () => setError(null) }}>
+        {(letter) => <Redirect href={{ pathname: "/letter/[id]", params: { id: letter.id } }} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Card } from "@/components/Card";
+import { Divider } from "@/components/Divider";
+import { Icon } from "@/components/Icon";
+import { useAdapters } from "@/platform/AdaptersContext";
+import { SPACING } from "@/theme/tokens";
+
+import type { DraftStore } from "./draftStore";
+import { FieldError } from "./FieldError";
+import { FormatToolbar } from "./FormatToolbar";
+import { TitleField } from "./TitleField";
+import { useFieldError } from "./useFieldError";
+import type { FormScroll } from "./useFormScroll";
+import type { RichTextEditor } from "./useRichTextEditor";
+import { WritingPrompts } from "./WritingPrompts";
+
+interface LetterPaperProps {
+  store: DraftStore;
+  editor: RichTextEditor;
+  scroll: FormScroll;
+  /** The title of the letter that this one answers. */
+  replyToTitle: string | null;
+  isToolbarVisible: boolean;
+}
+
+/** The sheet that holds the title and the body. */
+export function LetterPaper(props: LetterPaperProps) {
+  const { store, editor, scroll, replyToTitle, isToolbarVisible } = props;
+  const { EditorView } = useAdapters();
+  const bodyError = useFieldError(store, "body");
+
+  return (
+    <Card variant="paper" style={styles.paper}>
+      {replyToTitle !== null && (
+        <View style={styles.reply}>
+          <Icon name="return-down-forward-outline" size={16} color="textSecondary" />
+          <AppText variant="caption" color="textSecondary" style={styles.replyText}>
+            {`In reply to “${replyToTitle}”`}
+          </AppText>
+        </View>
+      )}
+      <View ref={(view) => scroll.registerTarget("title", view)}>
+        <TitleField
+          store={store}
+          onFocus={() => scroll.scrollToTarget("title")}
+          onSubmit={() => editor.sendCommand({ type: "focus" })}
+        />
+      </View>
+      <View ref={(view) => scroll.registerTarget("editor", view)} style={{ height: editor.height }}>
+        <EditorView key={editor.viewKey} {...editor.viewProps} />
+      </View>
+      <View ref={(view) => scroll.registerTarget("body", view)}>
+        <FieldError message={bodyError} />
+      </View>
+      <WritingPrompts
+        store={store}
+        onSelect={(text) => editor.sendCommand({ type: "insertPrompt", text })}
+      />
+      {isToolbarVisible && (
+        <>
+          <Divider style={styles.divider} />
+          <View style={styles.toolbar}>
+            <FormatToolbar editor={editor} />
+          </View>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  paper: { paddingHorizontal: SPACING.screen, paddingTop: SPACING.lg, paddingBottom: 6 },
+  reply: { flexDirection: "row", gap: 6, paddingTop: SPACING.xs },
+  replyText: { flex: 1 },
+  divider: { marginTop: SPACING.sm, marginBottom: 6 },
+  // The buttons reach the paper's edges, so that eight touch targets fit on a 390-point screen.
+  toolbar: { marginHorizontal: -SPACING.screen },
+});
