@@ -18,4 +18,6 @@ export const BACKUP_ERROR_MESSAGES = {
   BACKUP_TOO_LARGE: "This backup holds over 100 MB of text, which is more than can be restored.",
   BACKUP_KEY_REQUIRED: "This backup is encrypted. Enter its recovery key.",
   BACKUP_KEY_WRONG: "That recovery key doesn't open this backup. Check it and try again.",
+  DELETE_INCOMPLETE:
+    "Your letters and check-ins are deleted, but some files or passwords remain. Delete all data again to finish.",
 };

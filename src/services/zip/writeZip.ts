@@ -11,7 +11,7 @@ import type { ServiceContext } from "../context";
 
 const CHUNK_BYTES = 256 * 1024;
 
-interface FileEntry {
+export interface FileEntry {
   path: string;
   fileUri: string;
   /** Exactly this many bytes are read. */

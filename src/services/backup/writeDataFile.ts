@@ -1,0 +1,144 @@
+import chunk from "lodash/chunk";
+
+import {
+  listAllAttachments,
+  listEntryRecords,
+  listEventTagRecords,
+  listLetterRecords,
+} from "@/database/backupRecordRepository";
+import { readBackupState, type BackupState } from "@/database/backupStateRepository";
+import { readSettings } from "@/database/preferenceRepository";
+import type { Attachment } from "@/domain/attachment";
+import {
+  backupSettingsSchema,
+  DATA_FILE_NAME,
+  getMediaPath,
+  MAX_DATA_FILE_BYTES,
+  SCHEMA_VERSION,
+} from "@/domain/backup/format";
+import type { Instant } from "@/domain/dates";
+import { AppError } from "@/domain/errors";
+import type { FileWriter } from "@/platform/fileSystem/types";
+import type { SqlExecutor } from "@/platform/sqlite/types";
+
+import { getCurrentTime, type ServiceContext } from "../context";
+import { createCheckpoint } from "../zip/checkpoint";
+import type { FileEntry } from "../zip/writeZip";
+
+const ATTACHMENT_BATCH_SIZE = 500;
+
+/** The state of the journal that data.json holds. */
+export interface JournalSnapshot extends BackupState {
+  exportedAt: Instant;
+  dataFileBytes: number;
+  mediaEntries: FileEntry[];
+  missingMediaCount: number;
+}
+
+function createJsonWriter(writer: FileWriter, passCheckpoint: () => Promise<void>) {
+  const encoder = new TextEncoder();
+  let byteCount = 0;
+  let separator = "";
+
+  async function write(text: string): Promise<void> {
+    await passCheckpoint();
+    const bytes = encoder.encode(text);
+    byteCount += bytes.length;
+    if (byteCount > MAX_DATA_FILE_BYTES) {
+      throw new AppError(
+        "JOURNAL_TOO_LARGE",
+        `${DATA_FILE_NAME} exceeds MAX_DATA_FILE_BYTES ${MAX_DATA_FILE_BYTES}`,
+      );
+    }
+    await writer.write(bytes);
+  }
+
+  return {
+    write,
+    getByteCount: () => byteCount,
+    startArray(name: string): Promise<void> {
+      separator = "\n";
+      return write(`,\n"${name}":[`);
+    },
+    async appendItems(items: object[]): Promise<void> {
+      await write(separator + items.map((item) => JSON.stringify(item)).join(",\n"));
+      separator = ",\n";
+    },
+    endArray: () => write("\n]"),
+  };
+}
+
+type JsonWriter = ReturnType<typeof createJsonWriter>;
+
+async function writeTable(
+  json: JsonWriter,
+  name: string,
+  listPage: (afterId: string) => Promise<{ id: string }[]>,
+): Promise<void> {
+  await json.startArray(name);
+  for (let page = await listPage(""); page.length > 0; page = await listPage(page.at(-1)?.id ?? "")) {
+    await json.appendItems(page);
+  }
+  await json.endArray();
+}
+
+async function writeRecords(json: JsonWriter, sql: SqlExecutor): Promise<void> {
+  const settings = backupSettingsSchema.parse(await readSettings(sql));
+  await json.write(`,\n"settings":${JSON.stringify(settings)}`);
+  await writeTable(json, "letters", (afterId) => listLetterRecords(sql, afterId));
+  await writeTable(json, "entries", (afterId) => listEntryRecords(sql, afterId));
+  await writeTable(json, "eventTags", (afterId) => listEventTagRecords(sql, afterId));
+}
+
+/** Writes the attachment records, and returns a zip entry for each file that exists. */
+async function writeAttachments(
+  { fileSystem }: ServiceContext,
+  json: JsonWriter,
+  attachments: Attachment[],
+  passCheckpoint: () => Promise<void>,
+): Promise<FileEntry[]> {
+  const mediaEntries: FileEntry[] = [];
+  await json.startArray("attachments");
+  for (const batch of chunk(attachments, ATTACHMENT_BATCH_SIZE)) {
+    const records: Attachment[] = [];
+    for (const attachment of batch) {
+      await passCheckpoint();
+      const path = getMediaPath(attachment);
+      const fileUri = fileSystem.getDocumentUri(attachment.localUri);
+      // A restore compares the sizes, so the record takes the size of the file as it is now.
+      const sizeBytes = await fileSystem.getFileSize(fileUri);
+      if (sizeBytes !== null) mediaEntries.push({ path, fileUri, sizeBytes });
+      records.push({ ...attachment, localUri: path, sizeBytes: sizeBytes ?? attachment.sizeBytes });
+    }
+    await json.appendItems(records);
+  }
+  await json.endArray();
+  return mediaEntries;
+}
+
+/** Writes data.json page by page, one record per line. All rows come from one database task. */
+export async function writeDataFile(
+  context: ServiceContext,
+  destinationUri: string,
+  signal: AbortSignal | undefined,
+): Promise<JournalSnapshot> {
+  const exportedAt = getCurrentTime(context).now;
+  const passCheckpoint = createCheckpoint(signal);
+  const writer = await context.fileSystem.openWriter(destinationUri);
+  try {
+    const json = createJsonWriter(writer, passCheckpoint);
+    await json.write(`{\n"schemaVersion":${SCHEMA_VERSION},\n"exportedAt":"${exportedAt}"`);
+    const { state, attachments } = await context.database.read(async (sql) => {
+      await writeRecords(json, sql);
+      return { state: await readBackupState(sql), attachments: await listAllAttachments(sql) };
+    });
+    const mediaEntries = await writeAttachments(context, json, attachments, passCheckpoint);
+    await json.write("\n}\n");
+
+    const missingMediaCount = attachments.length - mediaEntries.length;
+    const dataFileBytes = json.getByteCount();
+    return { ...state, exportedAt, dataFileBytes, mediaEntries, missingMediaCount };
+  } finally {
+    await writer.close();
+  }
+}
