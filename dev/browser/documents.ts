@@ -29,5 +29,9 @@ export async function downloadFile(uri: string): Promise<void> {
 
 export const browserDocuments: Documents = {
   pick: async (mimeTypes) => (await chooseFiles(mimeTypes.join(",")))[0] ?? null,
+  async pickInPlace(mimeTypes) {
+    const [file] = await chooseFiles(mimeTypes.join(","));
+    return file ? { ...file, isCopy: true } : null;
+  },
   share: downloadFile,
 };

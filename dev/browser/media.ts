@@ -15,12 +15,13 @@ function readVideoDuration(uri: string): Promise<number | null> {
 /** The file chooser stands in for the library and the camera, and a download for saving. */
 const browserMedia: Media = {
   async pickPhotos(source) {
-    return (await chooseFiles("image/*", source === "library")).map((file) => file.uri);
+    const files = await chooseFiles("image/*", source === "library");
+    return files.map(({ uri }) => ({ uri, isCopy: true }));
   },
 
   async pickVideo() {
     const [file] = await chooseFiles("video/*");
-    return file ? { ...file, durationSec: await readVideoDuration(file.uri) } : null;
+    return file ? { ...file, isCopy: true, durationSec: await readVideoDuration(file.uri) } : null;
   },
 
   async encodePhoto(uri) {

@@ -1,7 +1,11 @@
 import type { AttachmentFile, OwnerType } from "./attachment";
-import { MAX_MEMBER_ATTACHMENT_COUNT, MAX_PHOTO_COUNT } from "./limits";
+import { MAX_MEMBER_ATTACHMENT_COUNT, MAX_PHOTO_COUNT, MAX_RECORDING_SECONDS } from "./limits";
 
-export const MAX_PHOTO_EDGE_PX = 2_560;
+const MAX_PHOTO_EDGE_PX = 2_560;
+
+/** In bits per second. */
+export const RECORDING_BIT_RATE = 96_000;
+export const MAX_RECORDING_BYTES = (RECORDING_BIT_RATE / 8) * MAX_RECORDING_SECONDS;
 
 export interface ImageSize {
   width: number;

@@ -16,4 +16,5 @@ export const ATTACHMENT_ERROR_MESSAGES = {
   PHOTO_LIBRARY_SAVE_FAILED: "This couldn't be saved to your photos. Try Share instead.",
   RECORDING_UNAVAILABLE: "Recording couldn't start. Another app may be using the microphone.",
   RECORDING_FAILED: "Nothing was recorded. Please try again.",
+  PLAYBACK_FAILED: "This can't be played here. You can still share it with another app.",
 };

@@ -3,19 +3,38 @@ import { isAvailableAsync, shareAsync } from "expo-sharing";
 
 import { AppError } from "@/domain/errors";
 
-import type { Documents } from "./types";
+import { toPickedFile } from "./pickedFile";
+import type { Documents, PickedDocument } from "./types";
+
+/** Android passes on a null display name, although the library's type excludes it. */
+const UNNAMED_FILE_NAME = "File";
+
+async function pickDocument(
+  mimeTypes: string[],
+  copyToCacheDirectory: boolean,
+): Promise<PickedDocument | null> {
+  const result = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory }).catch(
+    (cause: unknown) => {
+      throw new AppError("ATTACHMENT_UNREADABLE", "getDocumentAsync rejected", { cause });
+    },
+  );
+  const asset = result.assets?.[0];
+  if (!asset) return null;
+  return {
+    uri: asset.uri,
+    name: asset.name || UNNAMED_FILE_NAME,
+    mimeType: asset.mimeType ?? null,
+    sizeBytes: asset.size ?? null,
+  };
+}
 
 export const deviceDocuments: Documents = {
-  async pick(mimeTypes) {
-    const result = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: true });
-    const asset = result.assets?.[0];
-    if (!asset) return null;
-    return {
-      uri: asset.uri,
-      name: asset.name,
-      mimeType: asset.mimeType ?? null,
-      sizeBytes: asset.size ?? null,
-    };
+  pick: (mimeTypes) => pickDocument(mimeTypes, true),
+
+  // Android returns the original. iOS returns the copy that the system picker always makes.
+  async pickInPlace(mimeTypes) {
+    const document = await pickDocument(mimeTypes, false);
+    return document && { ...document, ...toPickedFile(document.uri) };
   },
 
   async share(uri, mimeType) {

@@ -7,11 +7,13 @@ import {
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
 import { requestPermissionsAsync, saveToLibraryAsync } from "expo-media-library/legacy";
+import get from "lodash/get";
 
 import { getStoredPhotoSize } from "@/domain/attachmentLimits";
 import { AppError } from "@/domain/errors";
 
 import type { Media, MediaAdapters, MediaSource } from "./types";
+import { toPickedFile } from "../documents/pickedFile";
 
 const JPEG_QUALITY = 0.85;
 
@@ -19,11 +21,22 @@ async function pickAssets(
   source: MediaSource,
   options: ImagePickerOptions,
 ): Promise<ImagePickerAsset[]> {
-  if (source === "library") return (await launchImageLibraryAsync(options)).assets ?? [];
+  if (source === "library") {
+    const result = await launchImageLibraryAsync(options).catch((cause: unknown) => {
+      throw new AppError("ATTACHMENT_UNREADABLE", "launchImageLibraryAsync rejected", { cause });
+    });
+    return result.assets ?? [];
+  }
 
   const { granted, status } = await requestCameraPermissionsAsync();
   if (!granted) throw new AppError("CAMERA_DENIED", `camera permission has status ${status}`);
-  return (await launchCameraAsync(options)).assets ?? [];
+  const result = await launchCameraAsync(options).catch((cause: unknown) => {
+    // Before Android 10, the camera also asks for the storage permission.
+    const isDenied = get(cause, "code") === "ERR_USER_REJECTED_PERMISSIONS";
+    const code = isDenied ? "CAMERA_DENIED" : "CAMERA_UNAVAILABLE";
+    throw new AppError(code, "launchCameraAsync rejected", { cause });
+  });
+  return result.assets ?? [];
 }
 
 const deviceMedia: Media = {
@@ -34,14 +47,14 @@ const deviceMedia: Media = {
       selectionLimit: maxCount,
       orderedSelection: true,
     });
-    return assets.map((asset) => asset.uri);
+    return assets.map((asset) => toPickedFile(asset.uri));
   },
 
   async pickVideo(source) {
     const [asset] = await pickAssets(source, { mediaTypes: "videos" });
     if (!asset) return null;
     return {
-      uri: asset.uri,
+      ...toPickedFile(asset.uri),
       name: asset.fileName ?? null,
       mimeType: asset.mimeType ?? null,
       durationSec: asset.duration ? asset.duration / 1000 : null,
@@ -64,12 +77,15 @@ const deviceMedia: Media = {
     }
   },
 
+  // `Asset.create`, the successor of this call, returns the asset and so needs read permission.
   async saveToLibrary(uri) {
     const { granted, status } = await requestPermissionsAsync(true, []);
     if (!granted) {
       throw new AppError("PHOTO_LIBRARY_DENIED", `add-only permission has status ${status}`);
     }
-    await saveToLibraryAsync(uri);
+    await saveToLibraryAsync(uri).catch((cause: unknown) => {
+      throw new AppError("PHOTO_LIBRARY_SAVE_FAILED", "saveToLibraryAsync rejected", { cause });
+    });
   },
 };
 

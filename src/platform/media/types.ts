@@ -1,8 +1,8 @@
+import type { PickedFile } from "../documents/types";
+
 export type MediaSource = "library" | "camera";
 
-export interface PickedVideo {
-  /** A copy in the cache directory, which the caller removes. */
-  uri: string;
+export interface PickedVideo extends PickedFile {
   name: string | null;
   mimeType: string | null;
   durationSec: number | null;
@@ -10,11 +10,8 @@ export interface PickedVideo {
 
 /** The pickers need no photo-library permission. The camera throws `CAMERA_DENIED`. */
 export interface Media {
-  /**
-   * Returns the URIs of copies in the cache directory, which the caller removes, or none when the
-   * user cancels. Some Android pickers ignore `maxCount`.
-   */
-  pickPhotos(source: MediaSource, maxCount: number): Promise<string[]>;
+  /** Returns none when the user cancels. Some Android pickers ignore `maxCount`. */
+  pickPhotos(source: MediaSource, maxCount: number): Promise<PickedFile[]>;
   /** Returns null when the user cancels. */
   pickVideo(source: MediaSource): Promise<PickedVideo | null>;
   /**

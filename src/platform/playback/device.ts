@@ -1,5 +1,8 @@
+import { playAudio } from "./playAudio";
+import { startRecording } from "./startRecording";
 import type { PlaybackAdapters } from "./types";
+import { VideoPlayer } from "./VideoPlayer";
 
 export function createPlaybackAdapters(): PlaybackAdapters {
-  return {};
+  return { playback: { startRecording, playAudio, VideoPlayer } };
 }

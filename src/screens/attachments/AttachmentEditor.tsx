@@ -1,76 +1,177 @@
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { useRouter } from "expo-router";
+import { useEffect, useEffectEvent, useState } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
+import { AppText } from "@/components/AppText";
+import { Notice } from "@/components/Notice";
 import { ActionSheet } from "@/components/overlay/ActionSheet";
+import { useConfirm } from "@/components/overlay/useConfirm";
+import { ProgressBar } from "@/components/ProgressBar";
 import { SectionLabel } from "@/components/SectionLabel";
-import type { AttachmentFile, OwnerType } from "@/domain/attachment";
-import { useAction } from "@/hooks/useAction";
-import { useServiceContext } from "@/hooks/useServiceContext";
-import type { MediaSource } from "@/platform/media/types";
-import { addPhotos } from "@/services/attachments/addPhotos";
+import {
+  ATTACHMENT_TYPES,
+  type AttachmentFile,
+  type AttachmentType,
+  type OwnerType,
+} from "@/domain/attachment";
+import { getRemainingCount } from "@/domain/attachmentLimits";
+import { useQuery } from "@/hooks/useQuery";
+import { isMember } from "@/services/membership/isMember";
+import { useTheme } from "@/theme/ThemeProvider";
 import { SPACING } from "@/theme/tokens";
 
 import { AddTile } from "./AddTile";
+import { AttachmentList } from "./AttachmentList";
 import { EditablePhotos } from "./EditablePhotos";
+import { RecorderSheet } from "./RecorderSheet";
+import { useAttachmentForm } from "./useAttachmentForm";
+import { pauseAudio } from "./useAudioPlayback";
+
+const TILES = {
+  photo: { icon: "image-outline", caption: "Photo", label: "Add photo" },
+  audio: { icon: "mic-outline", caption: "Audio", label: "Add audio" },
+  video: { icon: "videocam-outline", caption: "Video", label: "Add video" },
+  file: { icon: "document-outline", caption: "File", label: "Add file" },
+} as const;
+
+const CAMERA_ACTIONS = {
+  photo: { icon: "camera-outline", label: "Take a photo" },
+  video: { icon: "videocam-outline", label: "Record a video" },
+} as const;
 
 interface AttachmentEditorProps {
   ownerType: OwnerType;
   attachments: AttachmentFile[];
+  /** An added file is already in the media directory. The owner's save writes its row. */
   onChange: (attachments: AttachmentFile[]) => void;
+  /** True while a picker, a copy or the recorder may still add a file. */
   onBusyChange: (isBusy: boolean) => void;
 }
 
+/** The attachments section of a form: every type for a letter, and photos for an entry. */
 export function AttachmentEditor({
   ownerType,
   attachments,
   onChange,
   onBusyChange,
 }: AttachmentEditorProps) {
-  const context = useServiceContext();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const add = useAction(async (source: MediaSource) => {
-    onBusyChange(true);
-    try {
-      const { photos, errors } = await addPhotos(context, { ownerType, attachments }, source);
-      if (photos.length > 0) onChange([...attachments, ...photos]);
-      if (errors.length > 0) throw errors[0];
-    } finally {
-      onBusyChange(false);
-    }
-  });
+  const router = useRouter();
+  const confirm = useConfirm();
+  const membership = useQuery(isMember);
+  const form = { ownerType, attachments };
+  const { pick, progress, omissions, updateFiles } = useAttachmentForm(form, onChange);
+  const [openSheet, setOpenSheet] = useState<Exclude<AttachmentType, "file"> | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  const isLetter = ownerType === "letter";
+  const remainingCount = getRemainingCount(form, membership.data === true);
+  const isLocked = (type: AttachmentType) => type !== "photo" && membership.data === false;
+  const isBusy = pick.isRunning || openSheet === "audio";
+
+  const reportBusy = useEffectEvent(onBusyChange);
+  useEffect(() => reportBusy(isBusy), [isBusy]);
+
+  function handleAdd(type: AttachmentType): void {
+    pauseAudio();
+    if (isLocked(type)) router.push("/subscribe");
+    else if (type === "file") void pick.run({ type });
+    else setOpenSheet(type);
+  }
+
+  async function confirmRemoval(file: AttachmentFile, title: string): Promise<void> {
+    const isConfirmed = await confirm({
+      title: "Remove from this letter?",
+      message: title,
+      confirmLabel: "Remove",
+      isDestructive: true,
+    });
+    if (isConfirmed) updateFiles([], file);
+  }
 
   return (
     <View style={styles.section}>
-      <SectionLabel>{`${ownerType === "letter" ? "Attachments" : "Photos"} · ${attachments.length} of 9`}</SectionLabel>
+      <SectionLabel>
+        {`${isLetter ? "Attachments" : "Photos"} · ${attachments.length} of ${attachments.length + remainingCount}`}
+      </SectionLabel>
+      {isLetter && (
+        <View style={styles.tiles}>
+          {ATTACHMENT_TYPES.map((type) => (
+            <AddTile
+              key={type}
+              {...TILES[type]}
+              isLocked={isLocked(type)}
+              disabled={pick.isRunning || (remainingCount === 0 && !isLocked(type))}
+              onPress={() => handleAdd(type)}
+            />
+          ))}
+        </View>
+      )}
+      {pick.isRunning && <AddProgress progress={progress} />}
+      {omissions && <Notice tone="warning" {...omissions} />}
       <EditablePhotos
-        photos={attachments}
-        onRemove={(photo) => onChange(attachments.filter((file) => file !== photo))}
+        photos={attachments.filter((file) => file.type === "photo")}
+        onRemove={(photo) => updateFiles([], photo)}
         addButton={
-          <AddTile
-            icon="add"
-            label="Add photo"
-            disabled={add.isRunning}
-            onPress={() => setIsSheetOpen(true)}
-          />
+          !isLetter &&
+          remainingCount > 0 && (
+            <AddTile
+              icon="add"
+              label={TILES.photo.label}
+              disabled={pick.isRunning}
+              onPress={() => handleAdd("photo")}
+            />
+          )
         }
       />
-      <ActionSheet
-        visible={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        title="Add a photo"
-        actions={[
-          {
-            icon: "images-outline",
-            label: "Choose from library",
-            onPress: () => add.run("library"),
-          },
-          { icon: "camera-outline", label: "Take a photo", onPress: () => add.run("camera") },
-        ]}
-      />
+      <AttachmentList attachments={attachments} onRemove={confirmRemoval} />
+      {(openSheet === "photo" || openSheet === "video") && (
+        <ActionSheet
+          visible
+          onClose={closeSheet}
+          title={`Add a ${openSheet}`}
+          actions={[
+            {
+              icon: "images-outline",
+              label: "Choose from library",
+              onPress: () => pick.run({ type: openSheet, source: "library" }),
+            },
+            {
+              ...CAMERA_ACTIONS[openSheet],
+              onPress: () => pick.run({ type: openSheet, source: "camera" }),
+            },
+          ]}
+        />
+      )}
+      {openSheet === "audio" && (
+        <RecorderSheet
+          form={form}
+          onRecorded={(file, replacedFile) => updateFiles([file], replacedFile)}
+          onClose={closeSheet}
+        />
+      )}
+    </View>
+  );
+}
+
+function AddProgress({ progress }: { progress: number }) {
+  const { colors } = useTheme();
+
+  return (
+    <View style={styles.progress}>
+      <ActivityIndicator aria-hidden color={colors.textSecondary} />
+      <AppText variant="caption" color="textSecondary">
+        Adding…
+      </AppText>
+      <View style={styles.progressBar}>
+        <ProgressBar label="Adding attachments" progress={progress} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.cardGap },
+  tiles: { flexDirection: "row", gap: SPACING.sm },
+  progress: { flexDirection: "row", alignItems: "center", gap: SPACING.sm, padding: SPACING.xs },
+  progressBar: { flex: 1 },
 });

@@ -1,7 +1,7 @@
-export const MAX_ZOOM_SCALE = 5;
+const MAX_ZOOM_SCALE = 5;
 
 /** A scale about the centre of the view, followed by a translation. */
-export interface Zoom {
+interface Zoom {
   scale: number;
   x: number;
   y: number;

@@ -43,23 +43,23 @@ export async function addPhotos(
   onProgress?: (fraction: number) => void,
 ): Promise<AddPhotosResult> {
   const remainingCount = await assertCanAttach(context, form, "photo");
-  const pickedUris = await context.media.pickPhotos(source, remainingCount);
+  const pickedFiles = await context.media.pickPhotos(source, remainingCount);
   const result: AddPhotosResult = { photos: [], errors: [] };
 
-  for (const [index, pickedUri] of pickedUris.entries()) {
-    onProgress?.(index / pickedUris.length);
+  for (const [index, pickedFile] of pickedFiles.entries()) {
+    onProgress?.(index / pickedFiles.length);
     try {
       if (result.photos.length === remainingCount) {
         throw new AppError(
           "TOO_MANY_ATTACHMENTS",
-          `selection count ${pickedUris.length} exceeds remainingCount ${remainingCount}`,
+          `selection count ${pickedFiles.length} exceeds remainingCount ${remainingCount}`,
         );
       }
-      result.photos.push(await storePhoto(context, pickedUri));
+      result.photos.push(await storePhoto(context, pickedFile.uri));
     } catch (error) {
       result.errors.push(error);
     }
-    await discardFile(context, pickedUri);
+    if (pickedFile.isCopy) await discardFile(context, pickedFile.uri);
   }
   return result;
 }

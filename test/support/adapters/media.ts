@@ -19,7 +19,7 @@ export function createTestMediaAdapters(fileSystem: FileSystem) {
   }
 
   const media: Media = {
-    pickPhotos: async () => queuedPhotoUris.splice(0),
+    pickPhotos: async () => queuedPhotoUris.splice(0).map((uri) => ({ uri, isCopy: true })),
     pickVideo: async () => queuedVideos.shift() ?? null,
     async encodePhoto(uri) {
       const bytes = await readFileBytes(fileSystem, uri);
@@ -43,6 +43,7 @@ export function createTestMediaAdapters(fileSystem: FileSystem) {
     const uri = await writePickerFile("mp4", bytes);
     queuedVideos.push({
       uri,
+      isCopy: true,
       name: "Beach.mp4",
       mimeType: "video/mp4",
       durationSec: 12,

@@ -1,5 +1,0 @@
-import type { PlaybackAdapters } from "@/platform/playback/types";
-
-export function createBrowserPlaybackAdapters(): PlaybackAdapters {
-  return {};
-}
