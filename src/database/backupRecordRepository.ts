@@ -29,7 +29,9 @@ export async function listEntryRecords(sql: SqlExecutor, afterId: string): Promi
 }
 
 export function listEventTagRecords(sql: SqlExecutor, afterId: string): Promise<EventTag[]> {
-  return sql.getAll("SELECT id, name FROM event_tags WHERE id > ? ORDER BY id LIMIT 500", [afterId]);
+  return sql.getAll("SELECT id, name FROM event_tags WHERE id > ? ORDER BY id LIMIT 500", [
+    afterId,
+  ]);
 }
 
 /** Lists the attachments of each owner in display order. */

@@ -2,11 +2,11 @@ import sumBy from "lodash/sumBy";
 
 import { DATA_FILE_NAME, MAX_DATA_FILE_BYTES } from "@/domain/backup/format";
 import { normalizeRecoveryKey } from "@/domain/backup/recoveryKey";
-import { SECRET_KEYS } from "@/domain/backup/secretKeys";
 import { AppError, getErrorCode } from "@/domain/errors";
 import { scaleProgress, throwIfCancelled, type ProgressOptions } from "@/domain/progress";
 import type { ArchiveEntry } from "@/platform/backup/types";
 
+import { findRecoveryKey } from "./findRecoveryKey";
 import type { ServiceContext } from "../context";
 import { assertFreeSpace } from "../storage/freeSpace";
 import type { TemporaryDirectory } from "../storage/temporaryFiles";
@@ -63,18 +63,17 @@ function createDataMissingError(entries: ArchiveEntry[]): AppError {
 }
 
 async function extractEncrypted(
-  { archives, secureStore }: ServiceContext,
+  context: ServiceContext,
   archiveUri: string,
   directoryUri: string,
   { recoveryKey, signal, onProgress }: ExtractBackupOptions,
 ): Promise<void> {
   const extractWith = (password: string) =>
-    archives.extract(archiveUri, directoryUri, { password, signal, onProgress });
+    context.archives.extract(archiveUri, directoryUri, { password, signal, onProgress });
   const typedKey = normalizeRecoveryKey(recoveryKey ?? "");
   if (typedKey !== "") return extractWith(typedKey);
 
-  // The user can still type the key when the secure store cannot be read.
-  const storedKey = await secureStore.get(SECRET_KEYS.recoveryKey).catch(console.error);
+  const storedKey = await findRecoveryKey(context);
   if (!storedKey) throw new AppError("BACKUP_KEY_REQUIRED", "No recovery key is stored");
   try {
     await extractWith(storedKey);
@@ -135,7 +134,9 @@ async function extractLayer(
   const otherEntries = entries.filter((entry) => entry !== dataEntry);
   return {
     dataFile: toFile(dataEntry),
-    filesByPath: new Map(otherEntries.map((entry) => [entry.path.slice(rootLength), toFile(entry)])),
+    filesByPath: new Map(
+      otherEntries.map((entry) => [entry.path.slice(rootLength), toFile(entry)]),
+    ),
   };
 }
 

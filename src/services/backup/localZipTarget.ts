@@ -1,4 +1,4 @@
-import { toLocalDate } from "@/domain/dates";
+import { toLocalDate, toLocalTime } from "@/domain/dates";
 
 import type { BackupTarget, BackupVersion } from "./backupTarget";
 import { createBackupArchive, type BackupArchive } from "./createBackupArchive";
@@ -63,7 +63,8 @@ export async function exportLocalZip(
   await sharedDirectories.get(context)?.remove();
   const archiveUri = operation.directory.getFileUri("backup.zip");
   const archive = await createBackupArchive(context, archiveUri, operation.startStep("archiving"));
-  const name = `dear-later-backup-${toLocalDate(archive.exportedAt)}.zip`;
+  const time = toLocalTime(archive.exportedAt).replace(":", "");
+  const name = `dear-later-backup-${toLocalDate(archive.exportedAt)}-${time}.zip`;
   await operation.waitForUser(() => createLocalZipTarget(context).put(archiveUri, name));
   return archive;
 }

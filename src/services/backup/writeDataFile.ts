@@ -76,7 +76,11 @@ async function writeTable(
   listPage: (afterId: string) => Promise<{ id: string }[]>,
 ): Promise<void> {
   await json.startArray(name);
-  for (let page = await listPage(""); page.length > 0; page = await listPage(page.at(-1)?.id ?? "")) {
+  for (
+    let page = await listPage("");
+    page.length > 0;
+    page = await listPage(page.at(-1)?.id ?? "")
+  ) {
     await json.appendItems(page);
   }
   await json.endArray();

@@ -1,0 +1,75 @@
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Card } from "@/components/Card";
+import { Divider } from "@/components/Divider";
+import { Envelope } from "@/components/Envelope";
+import type { JournalSize } from "@/database/backupRecordRepository";
+import { formatByteSize } from "@/domain/text";
+import { SPACING } from "@/theme/tokens";
+import { useIsLargeText } from "@/theme/useIsLargeText";
+
+function getStatistics({ letterCount, entryCount, mediaBytes }: JournalSize) {
+  const formatNumber = (count: number) => count.toLocaleString("en-US");
+  return [
+    { value: formatNumber(letterCount), label: letterCount === 1 ? "letter" : "letters" },
+    { value: formatNumber(entryCount), label: entryCount === 1 ? "check-in" : "check-ins" },
+    { value: mediaBytes === 0 ? "0 KB" : formatByteSize(mediaBytes), label: "of media" },
+  ];
+}
+
+interface JournalSummaryCardProps {
+  size: JournalSize;
+  isEmpty: boolean;
+}
+
+export function JournalSummaryCard({ size, isEmpty }: JournalSummaryCardProps) {
+  const isLargeText = useIsLargeText();
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.introduction}>
+        <View style={styles.text}>
+          <AppText variant="heading">
+            {isEmpty ? "Moving from another phone?" : "Letters outlast phones"}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {isEmpty
+              ? "Restore a backup to bring your letters and check-ins here."
+              : "Your journal lives only here. Keep a copy somewhere else."}
+          </AppText>
+        </View>
+        {!isLargeText && <Envelope kind="event" state="sealed" width={84} />}
+      </View>
+      {!isEmpty && (
+        <>
+          <Divider />
+          <View style={[styles.statistics, isLargeText && styles.stacked]}>
+            {getStatistics(size).map(({ value, label }) => (
+              <View
+                key={label}
+                accessible
+                aria-label={`${value} ${label}`}
+                style={styles.statistic}
+              >
+                <AppText variant="button">{value}</AppText>
+                <AppText variant="caption" color="textSecondary">
+                  {label}
+                </AppText>
+              </View>
+            ))}
+          </View>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 14 },
+  introduction: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  text: { flex: 1, gap: SPACING.xs },
+  statistics: { flexDirection: "row", gap: SPACING.md },
+  stacked: { flexDirection: "column" },
+  statistic: { flexGrow: 1 },
+});
