@@ -82,7 +82,6 @@ export function LettersScreen() {
   return (
     <Screen isScrollable={false} header={<LettersHeader totalCount={totalCount} />}>
       <PagedList
-        testID="letter-list"
         query={letters}
         header={totalCount ? controls : null}
         numColumns={view === "wall" ? columnCount : 1}

@@ -54,7 +54,6 @@ export function ReviewScreen() {
       header={<ScreenHeader leading="menu" overline={overline} title="Review" />}
     >
       <PagedList
-        testID="review-list"
         query={letters}
         header={counts?.read ? <ReadAgainCard readCount={counts.read} /> : null}
         rowGap={SPACING.sm}

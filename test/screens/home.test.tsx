@@ -1,0 +1,103 @@
+import { screen } from "expo-router/testing-library";
+
+import type { LetterRecord } from "@/domain/letter";
+
+import { press, renderApp, waitForPathname } from "../support/renderApp";
+import { launchWithLetters } from "../support/storedLetters";
+
+async function renderHome(letters: Partial<LetterRecord>[]) {
+  return renderApp({ device: await launchWithLetters(letters) });
+}
+
+test("counts the sealed and the unread letters", async () => {
+  await renderHome([
+    { state: "sealed" },
+    { state: "sealed" },
+    { state: "unlocked" },
+    { state: "read" },
+  ]);
+
+  expect(await screen.findByRole("button", { name: "2 sealed" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "1 unlocked, unread" })).toBeOnTheScreen();
+});
+
+test("shows the unread count as a badge on the menu button", async () => {
+  await renderHome([{ state: "unlocked" }, { state: "unlocked" }]);
+
+  expect(await screen.findByRole("button", { name: "Open menu" })).toHaveAccessibilityValue({
+    text: "2 new",
+  });
+});
+
+test("lists the next three date unlocks in order", async () => {
+  await renderHome([
+    { title: "Letter 4", unlockDate: "2033-01-01" },
+    { title: "Letter 3", unlockDate: "2032-01-11" },
+    { title: "Letter 1", unlockDate: "2027-01-12" },
+    { title: "Letter 2", unlockDate: "2027-02-14" },
+    { title: "Letter 5", kind: "mood" },
+  ]);
+
+  const rows = await screen.findAllByRole("button", { name: /^Letter \d, / });
+
+  expect(rows.map((row) => row.props.accessibilityLabel)).toEqual([
+    "Letter 1, 12 January, tomorrow",
+    "Letter 2, 14 February, in 34 days",
+    "Letter 3, 11 January 2032, in 5 years",
+  ]);
+});
+
+test.each<[string, Partial<LetterRecord>[]]>([
+  ["Ready to open: A, from 365 days ago", [{ title: "A", state: "unlocked" }, { state: "sealed" }]],
+  [
+    "On its way: A letter arrives in 34 days, A",
+    [{ title: "A", unlockDate: "2027-02-14" }, { kind: "mood" }],
+  ],
+  [
+    "Sealed and waiting: A, Opens when you feel calm",
+    [{ title: "A", kind: "mood", unlockMood: "calm" }, { state: "draft" }],
+  ],
+  [
+    "Keep writing: Untitled letter, A draft, not sealed yet",
+    [{ title: "", state: "draft" }, { state: "read" }],
+  ],
+  [
+    "All caught up: A, Opened 3 January",
+    [{ title: "A", state: "read", firstReadDate: "2027-01-03" }],
+  ],
+])("features one letter as %j", async (expectedLabel, letters) => {
+  await renderHome(letters);
+
+  expect(await screen.findByRole("button", { name: expectedLabel })).toBeOnTheScreen();
+});
+
+test("updates the counts after the featured letter is read", async () => {
+  await renderHome([{ state: "unlocked" }]);
+
+  await press(/^Ready to open:/);
+  await press("Skip");
+  await press("Back");
+
+  expect(await screen.findByRole("button", { name: "0 unlocked, unread" })).toBeOnTheScreen();
+});
+
+test("opens Letters with the Sealed filter from the sealed count", async () => {
+  await renderHome([{ state: "sealed" }]);
+
+  await press("1 sealed");
+
+  expect(await screen.findByRole("radio", { name: "Sealed" })).toBeChecked();
+});
+
+test.each([
+  ["Write letter", "/compose"],
+  ["Check in", "/check-in"],
+  ["Search", "/search"],
+])("navigates from %s to %s", async (label, pathname) => {
+  await renderApp();
+
+  await press(label);
+
+  await waitForPathname(pathname);
+  expect(screen.queryByText("There's nothing here")).toBeNull();
+});
