@@ -166,11 +166,12 @@ describe("the reader", () => {
 
 describe("Write back", () => {
   test("adds the saved reply to the chain", async () => {
-    await renderLetter({ state: "read" });
+    await renderLetter({ state: "read", title: "Original" });
 
     await press("Write back");
     await typeText("Title", "My answer");
     await press("Save draft");
+    await press(/^Original, /);
 
     expect(
       await screen.findByRole("button", { name: "My answer, Draft, Reply" }),

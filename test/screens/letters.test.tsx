@@ -1,8 +1,9 @@
-import { screen } from "expo-router/testing-library";
+import { FlashList } from "@shopify/flash-list";
+import { fireEvent, screen } from "expo-router/testing-library";
 
 import type { LetterRecord } from "@/domain/letter";
 
-import { press, renderApp, typeText } from "../support/renderApp";
+import { advanceTimers, press, renderApp, typeText } from "../support/renderApp";
 import { launchWithLetters } from "../support/storedLetters";
 
 async function renderLetters(letters: Partial<LetterRecord>[], url = "/letters") {
@@ -95,6 +96,18 @@ test("shows a newly sealed letter although the Draft filter was set", async () =
   expect(
     await screen.findByRole("button", { name: "Finished, Opens on 2027-06-02" }),
   ).toBeOnTheScreen();
+});
+
+test("loads the next page at the end of the list", async () => {
+  await renderLetters(Array.from({ length: 200 }, () => ({})));
+  const list = screen.UNSAFE_getByType(FlashList);
+  const loadedCount = list.props.data.length;
+
+  fireEvent(list, "endReached");
+  await advanceTimers();
+
+  expect(loadedCount).toBeLessThan(200);
+  expect(list.props.data.length).toBeGreaterThan(loadedCount);
 });
 
 test("recovers from a failed query with Try again", async () => {

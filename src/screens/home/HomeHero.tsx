@@ -91,6 +91,6 @@ const styles = StyleSheet.create({
   letter: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   stackedLetter: { flexDirection: "column-reverse", gap: SPACING.md },
   text: { gap: 5 },
-  counts: { flexDirection: "row", gap: SPACING.lg },
+  counts: { flexDirection: "row", gap: SPACING.md },
   fill: { flex: 1 },
 });

@@ -31,8 +31,8 @@ export function ConditionCard({ letter }: { letter: LetterSummary }) {
     return (
       <ConditionRow
         tile={<MoodTile mood={unlockMood} />}
-        label={canUnlockToday ? "Whenever it happens" : "From tomorrow on"}
-        value={`Check in as ${unlockMood} to unlock it`}
+        label={canUnlockToday ? "To unlock it" : "From tomorrow on"}
+        value={`Check in feeling ${unlockMood}`}
       />
     );
   }

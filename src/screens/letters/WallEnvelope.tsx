@@ -39,5 +39,5 @@ export function WallEnvelope({ letter, caption, width }: WallEnvelopeProps) {
 }
 
 const styles = StyleSheet.create({
-  text: { paddingTop: SPACING.sm, paddingHorizontal: 2 },
+  text: { paddingTop: SPACING.sm },
 });

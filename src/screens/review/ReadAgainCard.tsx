@@ -16,7 +16,13 @@ import { navigateToLetter } from "../letters/navigateToLetter";
 
 const ENVELOPE_WIDTH = 64;
 
-export function ReadAgainCard({ readCount }: { readCount: number }) {
+interface ReadAgainCardProps {
+  readCount: number;
+  /** False while unread letters should draw the attention. */
+  isPrimary: boolean;
+}
+
+export function ReadAgainCard({ readCount, isPrimary }: ReadAgainCardProps) {
   const context = useServiceContext();
   const isLargeText = useIsLargeText();
   const previousId = useRef<string | null>(null);
@@ -39,7 +45,12 @@ export function ReadAgainCard({ readCount }: { readCount: number }) {
         </View>
         {!isLargeText && <EnvelopeFan />}
       </View>
-      <Button label="Read again" icon="shuffle-outline" onPress={readAgain.run} />
+      <Button
+        label="Read again"
+        icon="shuffle-outline"
+        variant={isPrimary ? "primary" : "secondary"}
+        onPress={readAgain.run}
+      />
     </Card>
   );
 }

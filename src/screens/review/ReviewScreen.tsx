@@ -55,7 +55,11 @@ export function ReviewScreen() {
     >
       <PagedList
         query={letters}
-        header={counts?.read ? <ReadAgainCard readCount={counts.read} /> : null}
+        header={
+          counts?.read ? (
+            <ReadAgainCard readCount={counts.read} isPrimary={counts.unlocked === 0} />
+          ) : null
+        }
         rowGap={SPACING.sm}
         keyExtractor={(letter) => letter.id}
         renderItem={renderLetter}

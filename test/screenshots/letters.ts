@@ -1,0 +1,92 @@
+import type { Scene } from "./scene";
+import type { PreviewPage } from "../browser/support/previewPage";
+
+async function pressButtons({ page }: PreviewPage, ...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) await page.getByRole("button", { name, exact: true }).last().click();
+}
+
+async function openLetter(preview: PreviewPage, title: string): Promise<void> {
+  await preview.goto("/letters");
+  await pressButtons(preview, new RegExp(`^${title}, `));
+}
+
+async function readLetter(preview: PreviewPage, title: string): Promise<void> {
+  await openLetter(preview, title);
+  const skipButton = preview.page.getByRole("button", { name: "Skip" });
+  await skipButton.waitFor();
+  await skipButton.waitFor({ state: "detached" });
+}
+
+async function saveDraft(preview: PreviewPage, title: string): Promise<void> {
+  await preview.page.getByLabel("Title", { exact: true }).fill(title);
+  await pressButtons(preview, "Save draft");
+  await preview.page.waitForURL("**/letters");
+}
+
+export const lettersScenes: Scene[] = [
+  { name: "home", prepare: ({ goto }) => goto("/") },
+  { name: "home-empty", hasSampleData: false, prepare: ({ goto }) => goto("/") },
+  {
+    name: "home-draft",
+    hasSampleData: false,
+    async prepare(preview) {
+      await pressButtons(preview, "Write letter");
+      await saveDraft(
+        preview,
+        "To the person who finally unpacked every box 📦 致未来的我, and kept the plants alive",
+      );
+      await preview.goto("/");
+    },
+  },
+  {
+    name: "home-waiting",
+    async prepare(preview) {
+      await readLetter(preview, "One year into the new city");
+      await readLetter(preview, "When it all feels possible");
+      await preview.goto("/");
+    },
+  },
+  { name: "letters-wall", prepare: ({ goto }) => goto("/letters") },
+  {
+    name: "letters-list",
+    async prepare({ goto, page }) {
+      await goto("/letters");
+      await page.getByRole("radio", { name: "List" }).click();
+    },
+  },
+  { name: "letters-empty", hasSampleData: false, prepare: ({ goto }) => goto("/letters") },
+  { name: "letters-no-matches", prepare: ({ goto }) => goto("/letters?kind=event&state=draft") },
+  { name: "sealed-date", prepare: (preview) => openLetter(preview, "Before the race") },
+  { name: "sealed-mood", prepare: (preview) => openLetter(preview, "For a heavy day") },
+  { name: "sealed-event", prepare: (preview) => openLetter(preview, "Thesis handed in") },
+  {
+    name: "sealed-ready",
+    async prepare(preview) {
+      await openLetter(preview, "Before the race");
+      await preview.page.getByText(/^Arrives in/).waitFor();
+      await preview.advanceDays(13);
+      await preview.page.getByRole("button", { name: "Open letter" }).waitFor();
+    },
+  },
+  {
+    name: "sealed-delete",
+    async prepare(preview) {
+      await openLetter(preview, "Thirty");
+      await pressButtons(preview, "More options", "Delete letter");
+    },
+  },
+  { name: "reader", prepare: (preview) => readLetter(preview, "One year into the new city") },
+  {
+    name: "reader-chain",
+    async prepare(preview) {
+      await openLetter(preview, "First ten kilometres");
+      await pressButtons(preview, "Write back");
+      await saveDraft(preview, "Next, a half marathon");
+      await openLetter(preview, "First ten kilometres");
+      await preview.page.getByRole("button", { name: /, Reply$/ }).scrollIntoViewIfNeeded();
+    },
+  },
+  { name: "letter-missing", hasSampleData: false, prepare: ({ goto }) => goto("/letter/unknown") },
+  { name: "review", prepare: ({ goto }) => goto("/review") },
+  { name: "review-empty", hasSampleData: false, prepare: ({ goto }) => goto("/review") },
+];
