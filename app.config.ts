@@ -71,7 +71,8 @@ const config: ExpoConfig = {
     "./plugins/withNativeProjectFixes.js",
     "expo-router",
     "expo-font",
-    "expo-localization",
+    // The app is in English, so its layout is not mirrored on a right-to-left phone.
+    ["expo-localization", { supportsRTL: false }],
     [
       "expo-splash-screen",
       {
