@@ -6,16 +6,9 @@ import type { SqliteConnection } from "@/platform/sqlite/types";
 import type { ServiceContext } from "@/services/context";
 import { launchJournal } from "@/services/launch";
 
-import { createTestBackupAdapters } from "./adapters/backup";
-import { createTestBillingAdapters } from "./adapters/billing";
-import { createTestClock } from "./adapters/clock";
-import { createTestCloudAdapters } from "./adapters/cloud";
-import { createTestDocuments } from "./adapters/documents";
-import { createNodeFileSystem } from "./adapters/fileSystem";
-import { createTestMediaAdapters } from "./adapters/media";
+import { createTestServiceAdapters } from "./adapters/serviceAdapters";
 import { connectNodeSqlite } from "./adapters/sqlite";
 import { registerCleanup } from "./cleanup";
-import { createFakeNotifications } from "../../dev/notifications.fake";
 
 /**
  * The service adapters of one phone: real SQLite and real files in a temporary directory, and
