@@ -1,6 +1,7 @@
 import type { Settings } from "@/domain/settings";
 import type { ServiceAdapters } from "@/platform/adapters";
 
+import { removePickerFiles } from "./attachments/pickerFiles";
 import { createServiceContext, type ServiceContext } from "./context";
 import { unlockDueLetters } from "./letters/unlockLetters";
 import { getSettings } from "./settings/settings";
@@ -17,6 +18,7 @@ export async function launchJournal(adapters: ServiceAdapters): Promise<LaunchRe
     const settings = await getSettings(context);
     // A full disk fails this write. The journal must still open, and the day timer retries it.
     await unlockDueLetters(context).catch(console.error);
+    await removePickerFiles(context).catch(console.error);
     return { context, settings };
   } catch (error) {
     await context.database.close();

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useState, type ReactNode } from "react";
 
 import { Button } from "../Button";
 import { TextField } from "../TextField";
@@ -7,6 +7,8 @@ import { DialogPanel } from "./Dialog";
 export interface ConfirmOptions {
   title: string;
   message?: string | undefined;
+  /** Shown between the message and the typed confirmation. */
+  content?: ReactNode;
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
@@ -21,6 +23,7 @@ interface ConfirmPanelProps extends ConfirmOptions {
 export function ConfirmPanel({
   title,
   message,
+  content,
   confirmLabel,
   cancelLabel = "Cancel",
   isDestructive = false,
@@ -47,6 +50,7 @@ export function ConfirmPanel({
         </>
       }
     >
+      {content}
       {typedConfirmation ? (
         <TextField
           label={`Type ${typedConfirmation} to confirm`}
