@@ -4,6 +4,7 @@ import { sanitizeHtml } from "@/domain/richText";
 import type { EditorCommand, EditorEvent, TextFormat } from "@/platform/editor/protocol";
 
 import { launchChromium } from "./support/chromium";
+import { pasteData } from "./support/composePage";
 import editorPage from "../../editor/generated/page.json";
 
 declare const editorEvents: EditorEvent[];
@@ -46,17 +47,6 @@ async function getLastEvent<Type extends EditorEvent["type"]>(type: Type) {
 
 async function getHtml(): Promise<string | undefined> {
   return (await getLastEvent("change"))?.html;
-}
-
-async function pasteData(mimeType: string, data: string): Promise<void> {
-  await page.getByRole("textbox").evaluate(
-    (element, clipboard) => {
-      const clipboardData = new DataTransfer();
-      clipboardData.setData(clipboard.mimeType, clipboard.data);
-      element.dispatchEvent(new ClipboardEvent("paste", { clipboardData, cancelable: true }));
-    },
-    { mimeType, data },
-  );
 }
 
 test.each<[TextFormat, string]>([
@@ -163,6 +153,7 @@ test("reduces pasted HTML to the allowlist without a request or a script run", a
   await loadEditor("");
 
   await pasteData(
+    page.getByRole("textbox"),
     "text/html",
     `<h1 onclick="document.title='ran'">Title</h1><script>document.title='ran'</script>
      <link rel="stylesheet" href="http://localhost/a.css"><iframe src="http://localhost/"></iframe>
@@ -180,7 +171,7 @@ test("reduces pasted HTML to the allowlist without a request or a script run", a
 test("keeps the numbers in pasted plain text", async () => {
   await loadEditor("");
 
-  await pasteData("text/plain", "2026. Moved\n2027. Stayed");
+  await pasteData(page.getByRole("textbox"), "text/plain", "2026. Moved\n2027. Stayed");
 
   expect(await getHtml()).toBe("<p>2026. Moved</p><p>2027. Stayed</p>");
 });

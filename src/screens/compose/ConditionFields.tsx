@@ -53,9 +53,11 @@ export function ConditionFields({ store, scroll }: { store: DraftStore; scroll: 
           <Card style={styles.moodCard}>
             <View>
               <AppText variant="bodyStrong">When I next feel…</AppText>
-              <AppText variant="caption" color="textSecondary">
-                A check-in with this mood opens it, from tomorrow on.
-              </AppText>
+              {error === null && (
+                <AppText variant="caption" color="textSecondary">
+                  A check-in with this mood opens it, from tomorrow on.
+                </AppText>
+              )}
               <FieldError message={error} />
             </View>
             <MoodPicker

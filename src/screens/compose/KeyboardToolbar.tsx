@@ -20,7 +20,7 @@ export function KeyboardToolbar({ editor, onDismiss }: KeyboardToolbarProps) {
   return (
     <View style={[styles.bar, { backgroundColor: colors.sheet, boxShadow: shadows.control }]}>
       <View style={styles.formats}>
-        <FormatToolbar editor={editor} />
+        <FormatToolbar editor={editor} layout="row" />
       </View>
       <Divider isVertical style={styles.divider} />
       <IconButton variant="plain" icon="chevron-down" label="Hide keyboard" onPress={onDismiss} />

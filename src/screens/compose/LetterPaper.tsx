@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
@@ -16,6 +16,9 @@ import type { FormScroll } from "./useFormScroll";
 import type { RichTextEditor } from "./useRichTextEditor";
 import { WritingPrompts } from "./WritingPrompts";
 
+/** Below this window width, a one-row toolbar would hide a button with no sign that it scrolls. */
+const MIN_TOOLBAR_ROW_WIDTH = 375;
+
 interface LetterPaperProps {
   store: DraftStore;
   editor: RichTextEditor;
@@ -29,6 +32,7 @@ interface LetterPaperProps {
 export function LetterPaper(props: LetterPaperProps) {
   const { store, editor, scroll, replyToTitle, isToolbarVisible } = props;
   const { EditorView } = useAdapters();
+  const isNarrow = useWindowDimensions().width < MIN_TOOLBAR_ROW_WIDTH;
   const bodyError = useFieldError(store, "body");
 
   return (
@@ -62,7 +66,7 @@ export function LetterPaper(props: LetterPaperProps) {
         <>
           <Divider style={styles.divider} />
           <View style={styles.toolbar}>
-            <FormatToolbar editor={editor} />
+            <FormatToolbar editor={editor} layout={isNarrow ? "grid" : "row"} />
           </View>
         </>
       )}

@@ -20,7 +20,7 @@ function formatSealMessage({ kind, unlockDate, unlockMood }: LetterCondition): s
     mood: `you check in feeling ${unlockMood}, tomorrow or later`,
     event: "you mark your goal completed",
   };
-  return `It stays closed until ${endings[kind]}. Once it’s sealed, you can’t change it.`;
+  return `It stays closed until ${endings[kind]}. You can’t edit it after this.`;
 }
 
 /** Save draft, Seal and Delete draft. Each ends on the Letters screen. */
