@@ -30,6 +30,7 @@ export function SealedLetter({ letter, menu, onOpen }: SealedLetterProps) {
   const confirm = useConfirm();
   const { width, height } = useWindowDimensions();
   const isSealed = letter.state === "sealed";
+  const showsDate = isSealed && letter.kind === "date";
 
   const goalCompletion = useAction(async () => {
     const isConfirmed = await confirm({
@@ -62,7 +63,14 @@ export function SealedLetter({ letter, menu, onOpen }: SealedLetterProps) {
           width={Math.min(MAX_ENVELOPE_WIDTH, width * 0.74, height * 0.38)}
         />
       </View>
-      <AppText variant="headline" align="center" aria-live="polite">
+      <AppText
+        variant="headline"
+        align="center"
+        aria-live="polite"
+        // At large text sizes a wrapped date would break at a hyphen.
+        numberOfLines={showsDate ? 1 : 0}
+        adjustsFontSizeToFit={showsDate}
+      >
         {isSealed ? formatCondition(letter) : "Your letter is ready to open"}
       </AppText>
       {isSealed && <ConditionCard letter={letter} />}
