@@ -11,10 +11,37 @@ export function formatByteSize(byteCount: number): string {
   return `${Number((byteCount / 1e9).toFixed(1))} GB`;
 }
 
-/** Latin, Hebrew and Arabic diacritics. Japanese voicing marks change a letter, so they stay. */
-const DIACRITICS = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]/g;
+/**
+ * Latin, Hebrew and Arabic diacritics, and the emoji variation selector. Japanese voicing marks
+ * change a letter, so they stay.
+ */
+const IGNORED_MARKS = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]|\ufe0f/g;
 
-/** Folds case, accents and character width. The search columns store this form. */
+/** Letters that Unicode does not decompose, and the quotes of iOS's smart punctuation. */
+const ASCII_EQUIVALENTS: Record<string, string> = {
+  Ø: "O",
+  Ł: "L",
+  Đ: "D",
+  Æ: "AE",
+  Œ: "OE",
+  "‘": "'",
+  "’": "'",
+  "“": '"',
+  "”": '"',
+  "„": '"',
+};
+const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(ASCII_EQUIVALENTS).join("")}]`, "g");
+
+const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
+
+/** Folds case, accents, quote style and character width. The search columns store this form. */
 export function normalizeSearchText(text: string): string {
-  return text.normalize("NFKD").replace(DIACRITICS, "").toLowerCase().toUpperCase().normalize();
+  if (!NON_ASCII_CHARACTER.test(text)) return text.toUpperCase();
+  return text
+    .normalize("NFKD")
+    .replace(IGNORED_MARKS, "")
+    .toLowerCase()
+    .toUpperCase()
+    .replace(REPLACED_CHARACTERS, (character) => ASCII_EQUIVALENTS[character] ?? character)
+    .normalize();
 }

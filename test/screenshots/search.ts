@@ -1,0 +1,26 @@
+import type { Scene } from "./scene";
+import type { PreviewPage } from "../browser/support/previewPage";
+
+async function searchFor({ page, goto }: PreviewPage, text: string): Promise<void> {
+  await goto("/search");
+  await page.getByLabel("Search your journal").fill(text);
+  await page.getByText("Find a moment").waitFor({ state: "detached" });
+}
+
+export const searchScenes: Scene[] = [
+  { name: "search", hasSampleData: false, prepare: ({ goto }) => goto("/search") },
+  { name: "search-results", prepare: (preview) => searchFor(preview, "walk") },
+  { name: "search-sealed-titles", prepare: (preview) => searchFor(preview, "the") },
+  {
+    name: "search-no-matches",
+    hasSampleData: false,
+    prepare: (preview) => searchFor(preview, "heron"),
+  },
+  {
+    name: "search-event-filter",
+    async prepare({ page, goto }) {
+      await goto("/search");
+      await page.getByRole("button", { name: "Filter by event" }).click();
+    },
+  },
+];
