@@ -1,0 +1,117 @@
+import { router, useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { useConfirm } from "@/components/overlay/useConfirm";
+import { ProgressBar } from "@/components/ProgressBar";
+import { formatCount } from "@/domain/text";
+import { SPACING } from "@/theme/tokens";
+
+import { ImportLayout } from "./ImportLayout";
+import { MoodsStep } from "./MoodsStep";
+import { MoodTileRow } from "./MoodTileRow";
+import { PreviewStep } from "./PreviewStep";
+import { StartStep } from "./StartStep";
+import { useDaylioImport } from "./useDaylioImport";
+
+type ImportFlow = ReturnType<typeof useDaylioImport>;
+
+/** Back returns from the moods to the preview, and asks before it discards the chosen moods. */
+function useBackGuard({ step, hasChosenMoods, cancelTask, showStep }: ImportFlow): void {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const isGuarded = step.name === "moods" || (step.name === "preview" && hasChosenMoods);
+
+  usePreventRemove(isGuarded, async ({ data }) => {
+    cancelTask();
+    if (step.name === "moods") return showStep({ ...step, name: "preview" });
+    const isConfirmed = await confirm({
+      title: "Leave without importing?",
+      message: "The moods you matched won't be remembered.",
+      confirmLabel: "Leave",
+      cancelLabel: "Stay",
+    });
+    if (isConfirmed) navigation.dispatch(data.action);
+  });
+}
+
+interface ProgressStepProps {
+  title: string;
+  progress: number;
+  onCancel: () => void;
+}
+
+function ProgressStep({ title, progress, onCancel }: ProgressStepProps) {
+  return (
+    <ImportLayout footer={<Button variant="secondary" label="Cancel" onPress={onCancel} />}>
+      <View style={styles.progress}>
+        <View>
+          <EmptyState
+            illustration={<MoodTileRow />}
+            title={title}
+            message="Your journal changes only once everything is in."
+          />
+        </View>
+        <ProgressBar progress={progress} label={title} />
+      </View>
+    </ImportLayout>
+  );
+}
+
+function DoneStep({ importedCount }: { importedCount: number }) {
+  return (
+    <ImportLayout
+      footer={<Button label="Open Timeline" onPress={() => router.dismissTo("/timeline")} />}
+    >
+      <EmptyState
+        illustration={<MoodTileRow />}
+        title={`${formatCount(importedCount, "check-in")} added`}
+        message="You'll find your Daylio days in the Calendar and the Timeline."
+      />
+    </ImportLayout>
+  );
+}
+
+export function ImportScreen() {
+  const flow = useDaylioImport();
+  const { step, progress, errorMessage } = flow;
+  useBackGuard(flow);
+
+  if (progress !== null) {
+    const title = step.name === "moods" ? "Adding your check-ins" : "Reading your file";
+    return <ProgressStep title={title} progress={progress} onCancel={flow.cancelTask} />;
+  }
+
+  switch (step.name) {
+    case "start":
+      return <StartStep errorMessage={errorMessage} onChooseFile={flow.chooseFile} />;
+    case "preview":
+      return (
+        <PreviewStep
+          fileName={step.fileName}
+          preview={step.preview}
+          errorMessage={errorMessage}
+          onChooseFile={flow.chooseFile}
+          onContinue={() => flow.showStep({ ...step, name: "moods" })}
+        />
+      );
+    case "moods":
+      return (
+        <MoodsStep
+          preview={step.preview}
+          moodMapping={flow.moodMapping}
+          errorMessage={errorMessage}
+          onMapMood={flow.mapMood}
+          onImport={() => flow.importRows(step.preview)}
+        />
+      );
+    case "done":
+      return <DoneStep importedCount={step.importedCount} />;
+  }
+}
+
+const styles = StyleSheet.create({
+  progress: { flex: 1, justifyContent: "center", paddingHorizontal: SPACING.xl },
+});
