@@ -24,9 +24,9 @@ export function listDayMoods(sql: SqlExecutor, { start, end }: DateRange): Promi
 }
 
 export async function findFirstEntryDate(sql: SqlExecutor): Promise<LocalDate | null> {
-  const row = await getFirst<{ date: LocalDate }>(
+  const row = await getFirst<{ date: LocalDate | null }>(
     sql,
-    "SELECT date FROM entries ORDER BY date LIMIT 1",
+    "SELECT min(date) AS date FROM entries",
   );
   return row?.date ?? null;
 }

@@ -9,6 +9,11 @@ async function selectOption({ page }: PreviewPage, name: string): Promise<void> 
   await page.getByRole("radio", { name }).click();
 }
 
+async function openRoute(preview: PreviewPage, route: string, loadedText: RegExp): Promise<void> {
+  await preview.goto(route);
+  await preview.page.getByText(loadedText).first().waitFor();
+}
+
 export const journalScenes: Scene[] = [
   {
     name: "check-in",
@@ -71,7 +76,11 @@ export const journalScenes: Scene[] = [
         .click();
     },
   },
-  { name: "calendar-empty", hasSampleData: false, prepare: (preview) => preview.goto("/calendar") },
+  {
+    name: "calendar-empty",
+    hasSampleData: false,
+    prepare: (preview) => openRoute(preview, "/calendar", /No check-in on this day/),
+  },
   {
     name: "calendar-jump",
     hasSampleData: false,
@@ -85,6 +94,10 @@ export const journalScenes: Scene[] = [
     async prepare(preview) {
       await preview.goto("/calendar?unit=year");
       await pressButtons(preview, "Previous year");
+      await preview.page
+        .getByText(/^Often with/)
+        .first()
+        .waitFor();
     },
   },
   {
@@ -98,6 +111,10 @@ export const journalScenes: Scene[] = [
         .scrollIntoViewIfNeeded();
     },
   },
-  { name: "timeline", prepare: (preview) => preview.goto("/timeline") },
-  { name: "timeline-empty", hasSampleData: false, prepare: (preview) => preview.goto("/timeline") },
+  { name: "timeline", prepare: (preview) => openRoute(preview, "/timeline", /Yesterday/) },
+  {
+    name: "timeline-empty",
+    hasSampleData: false,
+    prepare: (preview) => openRoute(preview, "/timeline", /Your days will gather/),
+  },
 ];

@@ -5,6 +5,7 @@ import type { DateData } from "react-native-calendars";
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { PressableScale } from "@/components/PressableScale";
+import { formatDate } from "@/domain/dates";
 import { MOODS } from "@/domain/moods";
 import { formatCount } from "@/domain/text";
 import type { MonthSummary } from "@/services/entries/summaries";
@@ -37,7 +38,7 @@ export function DayCell({ date: cell }: { date?: DateData }) {
   const numberColor = isToday ? "accent" : "textSecondary";
   const labelParts = [
     isToday && "Today",
-    formatDayLabel(date, dayMood),
+    date > data.today && !dayMood ? formatDate(date, "full") : formatDayLabel(date, dayMood),
     letterCount > 0 && formatCount(letterCount, "letter opens", "letters open"),
   ];
 

@@ -1,6 +1,7 @@
 import range from "lodash/range";
 import { StyleSheet, View } from "react-native";
 import { Calendar } from "react-native-calendars";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
@@ -13,15 +14,28 @@ import { PeriodNavigator } from "./PeriodNavigator";
 import { DAYS_PER_WEEK, getDefaultDate } from "./periods";
 
 const CALENDAR_THEME = { calendarBackground: "transparent", weekVerticalMargin: 0 };
+const SWIPE_ACTIVATION_DISTANCE = 16;
+const MIN_SWIPE_DISTANCE = 40;
+
+/** Replaces the library's header, which has no button roles and no month picker. */
+const EmptyHeader = () => null;
 
 export function MonthGrid(props: DayCellData) {
   const { date, today, onSelectDate } = props;
   const { firstWeekdayIndex } = useAdapters().system.getLocaleSettings();
   const weekStart = addToDate(date, firstWeekdayIndex - getWeekdayIndex(date), "day");
 
-  function stepMonth(direction: -1 | 1): void {
-    onSelectDate(getDefaultDate(addToDate(date, direction, "month"), "month", today));
-  }
+  // The library's `enableSwipeMonths` also captures vertical drags, which blocks the list's scroll.
+  const swipe = Gesture.Pan()
+    .withTestId("monthSwipe")
+    .runOnJS(true)
+    .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
+    .failOffsetY([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
+    .onEnd(({ translationX }, isCompleted) => {
+      if (!isCompleted || Math.abs(translationX) < MIN_SWIPE_DISTANCE) return;
+      const adjacentMonth = addToDate(date, -Math.sign(translationX), "month");
+      onSelectDate(getDefaultDate(adjacentMonth, "month", today));
+    });
 
   return (
     <Card style={styles.card}>
@@ -43,20 +57,19 @@ export function MonthGrid(props: DayCellData) {
         ))}
       </View>
       <DayCellContext value={props}>
-        <Calendar
-          testID="month"
-          initialDate={getDateRange(date, "month").start}
-          firstDay={firstWeekdayIndex}
-          hideExtraDays
-          dayComponent={DayCell}
-          // A swipe calls the built-in header's arrow handlers, so it is hidden and not replaced.
-          enableSwipeMonths
-          headerStyle={styles.hidden}
-          onPressArrowLeft={() => stepMonth(-1)}
-          onPressArrowRight={() => stepMonth(1)}
-          theme={CALENDAR_THEME}
-          style={styles.calendar}
-        />
+        <GestureDetector gesture={swipe} touchAction="pan-y">
+          <View collapsable={false}>
+            <Calendar
+              initialDate={getDateRange(date, "month").start}
+              firstDay={firstWeekdayIndex}
+              hideExtraDays
+              dayComponent={DayCell}
+              customHeader={EmptyHeader}
+              theme={CALENDAR_THEME}
+              style={styles.calendar}
+            />
+          </View>
+        </GestureDetector>
       </DayCellContext>
     </Card>
   );
@@ -67,6 +80,5 @@ const styles = StyleSheet.create({
   navigator: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
   weekdays: { flexDirection: "row" },
   weekday: { flex: 1 },
-  hidden: { display: "none" },
   calendar: { paddingLeft: 0, paddingRight: 0 },
 });

@@ -5,10 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
-import { Notice } from "@/components/Notice";
 import { PagedList } from "@/components/PagedList";
 import { formatDate, formatDayAndMonth, getDateRange, type LocalDate } from "@/domain/dates";
-import { getErrorMessage } from "@/domain/errors";
 import type { PageRequest } from "@/domain/page";
 import { formatTimeUntil } from "@/domain/relativeDates";
 import type { TimelineCursor } from "@/domain/timeline";
@@ -23,6 +21,7 @@ import { MonthGrid } from "./MonthGrid";
 import type { DateSelection } from "./PeriodNavigator";
 import { EntryCard } from "../journal/EntryCard";
 import { LetterEventCard } from "../journal/LetterEventCard";
+import { QueryErrorNotice } from "../journal/QueryErrorNotice";
 
 /** The month's grid, above the letters and entries of the selected day. */
 export function MonthView(selection: DateSelection) {
@@ -52,13 +51,7 @@ export function MonthView(selection: DateSelection) {
       renderItem={({ item }) => <EntryCard entry={item.entry} />}
       header={
         <>
-          {error && (
-            <Notice
-              tone="error"
-              message={getErrorMessage(error)}
-              action={{ label: "Try again", onPress: month.retry }}
-            />
-          )}
+          {error && <QueryErrorNotice error={error} onRetry={month.retry} />}
           <MonthGrid {...selection} summary={month.data} />
           <View style={styles.dayHeading}>
             <AppText variant="heading">{formatDayAndMonth(date, today)}</AppText>

@@ -5,17 +5,17 @@ import { StyleSheet, View } from "react-native";
 import { Chip } from "@/components/Chip";
 import { ChipRow } from "@/components/ChipRow";
 import { IconButton } from "@/components/IconButton";
-import { Notice } from "@/components/Notice";
 import { SectionLabel } from "@/components/SectionLabel";
 import { TextField } from "@/components/TextField";
 import { getTagKey, getTagNameError } from "@/domain/entry";
-import { ERROR_MESSAGES, getErrorMessage } from "@/domain/errors";
+import { ERROR_MESSAGES } from "@/domain/errors";
 import { normalizeSearchText } from "@/domain/text";
 import { useQuery } from "@/hooks/useQuery";
 import { getEventTags } from "@/services/entries/readEntries";
 import { SPACING } from "@/theme/tokens";
 
 import { getAllTagNames, type TagValues } from "./entryFormValues";
+import { QueryErrorNotice } from "../journal/QueryErrorNotice";
 
 const MAX_SUGGESTION_COUNT = 8;
 
@@ -56,13 +56,7 @@ export function EventTagField({ values, onChange }: EventTagFieldProps) {
   return (
     <View style={styles.field}>
       <SectionLabel>Events</SectionLabel>
-      {error && (
-        <Notice
-          tone="error"
-          message={getErrorMessage(error)}
-          action={{ label: "Try again", onPress: retry }}
-        />
-      )}
+      {error && <QueryErrorNotice error={error} onRetry={retry} />}
       <ChipRow>
         {uniqBy([...suggestions, ...tagNames], getTagKey).map((name) => (
           <Chip

@@ -3,16 +3,15 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
-import { Notice } from "@/components/Notice";
 import { SettingsRow } from "@/components/SettingsRow";
 import type { DayMood } from "@/domain/entry";
-import { getErrorMessage } from "@/domain/errors";
 import { formatCount } from "@/domain/text";
 import { useQuery } from "@/hooks/useQuery";
 import { getWeekSummary } from "@/services/entries/summaries";
 import { useToday } from "@/state/today";
 import { SPACING } from "@/theme/tokens";
 
+import { QueryErrorNotice } from "./QueryErrorNotice";
 import { WeekStrip } from "./WeekStrip";
 
 function getStatusText(dayMood: DayMood | undefined): { title: string; status: string } {
@@ -28,10 +27,7 @@ export function CheckInCard() {
   const today = useToday();
   const { data: week, error, retry } = useQuery(getWeekSummary);
 
-  if (error) {
-    const action = { label: "Try again", onPress: retry };
-    return <Notice tone="error" message={getErrorMessage(error)} action={action} />;
-  }
+  if (error) return <QueryErrorNotice error={error} onRetry={retry} />;
   if (!week) return null;
 
   const { title, status } = getStatusText(week.moodsByDate[today]);

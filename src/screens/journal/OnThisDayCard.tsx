@@ -7,12 +7,10 @@ import { Card } from "@/components/Card";
 import { Divider } from "@/components/Divider";
 import { Icon } from "@/components/Icon";
 import { MoodTile } from "@/components/MoodTile";
-import { Notice } from "@/components/Notice";
 import { PressableScale } from "@/components/PressableScale";
 import { SectionLabel } from "@/components/SectionLabel";
 import { formatDate, getDateDifference, type LocalDate } from "@/domain/dates";
 import type { Entry } from "@/domain/entry";
-import { getErrorMessage } from "@/domain/errors";
 import { MOODS } from "@/domain/moods";
 import { formatCount } from "@/domain/text";
 import { useQuery } from "@/hooks/useQuery";
@@ -20,17 +18,14 @@ import { getEntriesOnThisDay } from "@/services/entries/summaries";
 import { useToday } from "@/state/today";
 import { SPACING } from "@/theme/tokens";
 
+import { QueryErrorNotice } from "./QueryErrorNotice";
+
 /** Today's entries from earlier years. Renders nothing when there are none. */
 export function OnThisDayCard() {
   const today = useToday();
   const { data: entries, error, retry } = useQuery(getEntriesOnThisDay);
 
-  if (error) {
-    const action = { label: "Try again", onPress: retry };
-    return (
-      <Notice tone="error" title="On this day" message={getErrorMessage(error)} action={action} />
-    );
-  }
+  if (error) return <QueryErrorNotice title="On this day" error={error} onRetry={retry} />;
   if (!entries?.length) return null;
 
   return (

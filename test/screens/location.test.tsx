@@ -1,0 +1,132 @@
+import { screen } from "expo-router/testing-library";
+
+import type { Coordinates } from "@/domain/coordinates";
+import { AppError } from "@/domain/errors";
+
+import {
+  advanceTimers,
+  createTestUiAdapters,
+  press,
+  renderApp,
+  typeText,
+} from "../support/renderApp";
+import { createTestDevice } from "../support/testDevice";
+
+function renderAppWithoutMap(url: string) {
+  const device = createTestDevice();
+  const uiAdapters = createTestUiAdapters(device);
+  uiAdapters.location.Map = null;
+  return renderApp({ url, device, uiAdapters });
+}
+
+test("shows the current position as rounded coordinates, and mounts no map", async () => {
+  const app = await renderApp({ url: "/check-in" });
+  app.location.getCurrentPosition.mockResolvedValue({ latitude: -33.4489, longitude: -70.6693 });
+
+  await press("Current position");
+
+  expect(screen.getByText("33.45° S, 70.67° W")).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Map")).toBeNull();
+});
+
+test("removes a chosen place", async () => {
+  await renderApp({ url: "/check-in" });
+  await press("Current position");
+
+  await press("Remove place");
+
+  expect(screen.getByRole("button", { name: "Pick on map" })).toBeOnTheScreen();
+});
+
+test("links to system settings when permission is denied", async () => {
+  const app = await renderApp({ url: "/check-in" });
+  app.location.getCurrentPosition.mockRejectedValue(
+    new AppError("LOCATION_PERMISSION_DENIED", "foreground permission status is denied"),
+  );
+  await press("Current position");
+
+  await press("Open Settings");
+
+  expect(app.system.openSettings).toHaveBeenCalled();
+});
+
+test("explains a timeout and enables Save again", async () => {
+  const app = await renderApp({ url: "/check-in" });
+  app.location.getCurrentPosition.mockRejectedValue(
+    new AppError("LOCATION_TIMEOUT", "no position within 15000 ms"),
+  );
+
+  await press("Current position");
+
+  expect(screen.getByText(/Finding you took too long/)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Save" })).toBeEnabled();
+});
+
+test("ignores a position that arrives after a point was picked", async () => {
+  const app = await renderApp({ url: "/check-in" });
+  app.location.getCurrentPosition.mockReturnValue(
+    new Promise<Coordinates>((resolve) =>
+      setTimeout(() => resolve({ latitude: 1, longitude: 1 }), 10_000),
+    ),
+  );
+  await press("Current position");
+  await press("Pick on map");
+  await press("Map");
+  await press("Use this place");
+
+  await advanceTimers(10_000);
+
+  expect(screen.getByText("48.86° N, 2.29° E")).toBeOnTheScreen();
+});
+
+test("enables Save when a pending position request is cancelled", async () => {
+  const app = await renderApp({ url: "/check-in" });
+  app.location.getCurrentPosition.mockReturnValue(new Promise(() => {}));
+  await press("Current position");
+  expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+
+  await press("Finding you. Cancel");
+
+  expect(screen.getByRole("button", { name: "Save" })).toBeEnabled();
+});
+
+test("without a map, saves the typed coordinates 0, 0", async () => {
+  await renderAppWithoutMap("/timeline");
+  await press("Check in");
+  await press("Calm", "radio");
+  await press("Pick on map");
+
+  await typeText("Latitude", "0");
+  await typeText("Longitude", "0");
+  await press("Use this place");
+  await press("Save");
+
+  expect(
+    await screen.findByRole("button", { name: "Show on map: 0.00° N, 0.00° E" }),
+  ).toBeOnTheScreen();
+});
+
+test("refuses a typed latitude over 90 beside its field", async () => {
+  await renderAppWithoutMap("/check-in");
+  await press("Pick on map");
+  await typeText("Latitude", "91");
+  await typeText("Longitude", "91");
+
+  await press("Use this place");
+
+  expect(screen.getByRole("alert")).toHaveTextContent("Enter a number from -90 to 90.");
+});
+
+test("without a map, hands a place to the maps app", async () => {
+  const app = await renderAppWithoutMap("/map?latitude=52.37&longitude=4.9");
+
+  await press("Open in Maps");
+
+  expect(app.system.openUrl).toHaveBeenCalledWith("geo:52.37000,4.90000?q=52.37000,4.90000");
+});
+
+test("mounts no map for a link without valid coordinates", async () => {
+  await renderApp({ url: "/map?latitude=200" });
+
+  expect(await screen.findByText("This place isn’t on the map")).toBeOnTheScreen();
+});
