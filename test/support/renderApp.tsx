@@ -11,6 +11,7 @@ import { createTestEditorAdapters } from "./adapters/editor";
 import { createTestLocationAdapters } from "./adapters/location";
 import { createTestLockAdapters } from "./adapters/lock";
 import { createTestPlaybackAdapters } from "./adapters/playback";
+import { registerCleanup } from "./cleanup";
 import { createTestDevice, type TestDevice } from "./testDevice";
 
 export function createTestUiAdapters(device: TestDevice) {
@@ -98,6 +99,11 @@ export async function renderApp(options: RenderAppOptions = {}) {
         <ContextProbe onContext={captureContext} />
       </AppProviders>
     ),
+  });
+  // Compose saves when it unmounts, which must happen before the device's files are removed.
+  registerCleanup(async () => {
+    unmount();
+    await advanceTimers();
   });
   await advanceTimers();
   await advanceTimers();
