@@ -46,7 +46,7 @@ export function DeleteAllDataRow() {
     if (!closeOtherScreens() || !(await confirmKeyIsSaved()) || !(await confirmDeletion())) return;
     await runner.run(TITLES, async (operation) => {
       await deleteAllData(context, operation);
-      showToast("All data was deleted.", "success");
+      showToast("All data was deleted.");
     });
   });
 

@@ -57,7 +57,7 @@ export function useRestoreFlow(): RestoreFlow {
     const wasRestored = await runner.run(TITLES, (operation) =>
       restoreBackup(context, operation, fetchArchive, prompts),
     );
-    if (wasRestored) showToast("Your journal is restored.", "success");
+    if (wasRestored) showToast("Your journal is restored.");
     return wasRestored ?? false;
   }
 
