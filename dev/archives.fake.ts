@@ -22,11 +22,13 @@ export function createFakeArchives(
   fileSystem: FileSystem,
   loadZipJs: () => Promise<typeof ZipJs>,
 ): Archives {
-  async function readEntries(archiveUri: string): Promise<ZipJs.FileEntry[]> {
+  async function readEntries(archiveUri: string): Promise<ZipJs.Entry[]> {
     const { Uint8ArrayReader, ZipReader } = await loadZipJs();
     const bytes = await readFileBytes(fileSystem, archiveUri);
     const reader = new ZipReader(new Uint8ArrayReader(bytes), { useWebWorkers: false });
-    return (await reader.getEntries()).filter((entry) => !entry.directory);
+    return (await reader.getEntries()).filter(
+      (entry) => !entry.directory || entry.uncompressedSize > 0,
+    );
   }
 
   return {
@@ -47,6 +49,7 @@ export function createFakeArchives(
         const entries = await readEntries(archiveUri);
         for (const [index, entry] of entries.entries()) {
           if (signal?.aborted) break;
+          if (entry.directory) continue;
           const bytes = await entry.getData(new Uint8ArrayWriter(), {
             checkSignature: true,
             ...(password !== undefined && { password }),

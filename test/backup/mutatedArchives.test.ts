@@ -16,7 +16,7 @@ function applyMutation(zip: Uint8Array, { type, offset, amount }: Mutation): Uin
   const head = bytes.subarray(0, offset);
   switch (type) {
     case "flipBit":
-      return bytes.fill(bytes.readUInt8(offset) ^ (1 << amount % 8), offset, offset + 1);
+      return bytes.fill(bytes.readUInt8(offset) ^ (1 << (amount % 8)), offset, offset + 1);
     case "truncate":
       return head;
     case "deleteRange":
@@ -42,7 +42,14 @@ test("a mutated archive restores identically, or is refused with the journal unc
   // No checksum covers the central directory, so half of the mutations go there.
   const directoryOffset = Buffer.from(zip).indexOf("PK\x01\x02");
   const mutation = fc.record<Mutation>({
-    type: fc.constantFrom("flipBit", "flipBit", "truncate", "deleteRange", "insertZeros", "zeroRange"),
+    type: fc.constantFrom(
+      "flipBit",
+      "flipBit",
+      "truncate",
+      "deleteRange",
+      "insertZeros",
+      "zeroRange",
+    ),
     offset: fc.oneof(
       fc.noBias(fc.integer({ min: 0, max: directoryOffset })),
       fc.noBias(fc.integer({ min: directoryOffset, max: zip.length - 1 })),

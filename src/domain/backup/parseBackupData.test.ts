@@ -37,7 +37,12 @@ const ATTACHMENT = {
 };
 
 function parseWith(overrides: object) {
-  const records = { letters: [LETTER], entries: [ENTRY], eventTags: [TAG], attachments: [ATTACHMENT] };
+  const records = {
+    letters: [LETTER],
+    entries: [ENTRY],
+    eventTags: [TAG],
+    attachments: [ATTACHMENT],
+  };
   return parseBackupData(
     JSON.stringify({ schemaVersion: 1, exportedAt: TIME, ...records, ...overrides }),
   );

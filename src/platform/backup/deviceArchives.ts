@@ -53,7 +53,7 @@ export const deviceArchives: Archives = {
     try {
       const entries = await listContents(toPath(archiveUri));
       return entries
-        .filter((entry) => !entry.isDirectory)
+        .filter((entry) => !entry.isDirectory || entry.size > 0)
         .map(({ path, size, isEncrypted }) => ({ path, sizeBytes: size, isEncrypted }));
     } catch (error) {
       throw toAppError(error, "BACKUP_TRUNCATED");

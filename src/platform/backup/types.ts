@@ -13,7 +13,10 @@ export interface ExtractOptions extends ProgressOptions {
 }
 
 export interface Archives {
-  /** Lists the files, without directories. Rejects with `BACKUP_TRUNCATED`. */
+  /**
+   * Lists the files. A directory with content is a file whose attributes are damaged, so it is
+   * listed too. Rejects with `BACKUP_TRUNCATED`.
+   */
   list(archiveUri: string): Promise<ArchiveEntry[]>;
   /**
    * Extracts every file and verifies its checksum. Rejects with `BACKUP_KEY_WRONG`,

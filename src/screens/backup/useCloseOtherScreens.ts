@@ -1,5 +1,4 @@
 import { useNavigation } from "expo-router";
-import { CommonActions } from "expo-router/react-navigation";
 
 import { useToast } from "@/components/overlay/useToast";
 
@@ -17,9 +16,10 @@ export function useCloseOtherScreens(): () => boolean {
     const isAlone = () => (stack?.getState().routes.length ?? 1) === 1;
     if (isAlone()) return true;
 
-    stack?.dispatch((state) =>
-      CommonActions.reset({ ...state, index: 0, routes: state.routes.slice(-1) }),
-    );
+    stack?.dispatch((state) => ({
+      type: "RESET",
+      payload: { ...state, index: 0, routes: state.routes.slice(-1) },
+    }));
     if (!isAlone()) showToast("Close what you were writing, then try again.");
     return isAlone();
   };

@@ -7,6 +7,7 @@ import { AppError } from "@/domain/errors";
 import { DEFAULT_SETTINGS } from "@/domain/settings";
 
 import type { Operation } from "./exclusiveOperation";
+import { removePickerFiles } from "../attachments/pickerFiles";
 import type { ServiceContext } from "../context";
 import { reconcileNotifications } from "../notifications/reconcileNotifications";
 import { removeAllTemporaryFiles } from "../storage/temporaryFiles";
@@ -33,6 +34,7 @@ export async function deleteAllData(context: ServiceContext, operation: Operatio
     ...Object.values(SECRET_KEYS).map((key) => secureStore.remove(key)),
     fileSystem.remove(fileSystem.getDocumentUri(MEDIA_DIRECTORY)),
     removeAllTemporaryFiles(context),
+    removePickerFiles(context),
     reconcileNotifications(context),
     notifications.dismissDelivered(),
     database.truncateLog(),

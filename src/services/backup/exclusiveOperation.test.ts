@@ -1,6 +1,10 @@
 import { throwIfCancelled } from "@/domain/progress";
 
-import { runExclusiveOperation, type Operation, type OperationProgress } from "./exclusiveOperation";
+import {
+  runExclusiveOperation,
+  type Operation,
+  type OperationProgress,
+} from "./exclusiveOperation";
 import { listTemporaryDirectories } from "../../../test/support/backup";
 import { launchServices, type TestContext } from "../../../test/support/testDevice";
 

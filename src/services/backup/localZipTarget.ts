@@ -32,6 +32,7 @@ export function createLocalZipTarget(context: ServiceContext): BackupTarget {
 
   return {
     async put(archiveUri, name) {
+      await sharedDirectories.get(context)?.remove();
       const directory = await createTemporaryDirectory(context);
       sharedDirectories.set(context, directory);
       await fileSystem.moveFile(archiveUri, directory.getFileUri(name));
@@ -60,6 +61,7 @@ export async function exportLocalZip(
   context: ServiceContext,
   operation: Operation,
 ): Promise<BackupArchive> {
+  // `put` would remove the previous export only after this one has needed its space.
   await sharedDirectories.get(context)?.remove();
   const archiveUri = operation.directory.getFileUri("backup.zip");
   const archive = await createBackupArchive(context, archiveUri, operation.startStep("archiving"));
