@@ -1,0 +1,103 @@
+import {
+  formatVersionName,
+  groupIntoVersions,
+  selectAbandonedUploads,
+  selectExpiredVersions,
+} from "./versions";
+
+const NAME = "dear-later_20270111T120000Z_abc123_30.zip";
+
+function buildFile(day: number, journalId = "abc123", listedBytes = 30) {
+  const createdAt = `2027-01-${day}T12:00:00.000Z`;
+  const name = formatVersionName({ createdAt, journalId, sizeBytes: 30, isEncrypted: false });
+  return { name, sizeBytes: listedBytes };
+}
+
+const buildParts = (suffixes: string[]) =>
+  suffixes.map((suffix) => ({ name: `${NAME}.${suffix}`, sizeBytes: 10 }));
+
+function getExpiredNames(files: ReturnType<typeof buildFile>[], uploadedName: string): string[] {
+  const versions = groupIntoVersions(files);
+  return selectExpiredVersions(versions, "abc123", uploadedName).map(({ name }) => name);
+}
+
+test("reads a version's details from its name", () => {
+  const name = "dear-later_20270111T093005Z_abc123_30_encrypted.zip";
+
+  expect(groupIntoVersions([{ name, sizeBytes: 30 }])).toEqual([
+    {
+      name,
+      createdAt: "2027-01-11T09:30:05.000Z",
+      journalId: "abc123",
+      sizeBytes: 30,
+      isEncrypted: true,
+      fileNames: [name],
+      isComplete: true,
+    },
+  ]);
+});
+
+test.each([`${NAME}.bak`, `Copy of ${NAME}`, NAME.replace("0111", "1399"), "backup.zip"])(
+  "ignores the file %s",
+  (name) => {
+    expect(groupIntoVersions([{ name, sizeBytes: 30 }])).toEqual([]);
+  },
+);
+
+test("orders parts by number", () => {
+  expect(groupIntoVersions(buildParts(["003", "001", "002"]))).toMatchObject([
+    { isComplete: true, fileNames: [`${NAME}.001`, `${NAME}.002`, `${NAME}.003`] },
+  ]);
+});
+
+test.each([
+  ["the first part is temporary", ["001.tmp", "002", "003"]],
+  ["a middle part is missing", ["001", "003", "004"]],
+  ["the last part is missing", ["001", "002"]],
+])("a version is incomplete when %s", (_description, suffixes) => {
+  expect(groupIntoVersions(buildParts(suffixes))).toMatchObject([{ isComplete: false }]);
+});
+
+test("a file of unreported size is complete", () => {
+  expect(groupIntoVersions([{ name: NAME, sizeBytes: null }])).toMatchObject([
+    { isComplete: true, sizeBytes: 30 },
+  ]);
+});
+
+test("expires all but the newest 5 versions", () => {
+  const files = [11, 12, 13, 14, 15, 16, 17].map((day) => buildFile(day));
+
+  expect(getExpiredNames(files, buildFile(17).name)).toEqual([
+    buildFile(12).name,
+    buildFile(11).name,
+  ]);
+});
+
+test("never expires a version of another journal", () => {
+  const files = [11, 12, 13, 14, 15, 16].map((day) => buildFile(day, "fff000"));
+
+  expect(getExpiredNames([...files, buildFile(20)], buildFile(20).name)).toEqual([]);
+});
+
+test("keeps the uploaded version when the clock has gone back", () => {
+  const files = [10, 21, 22, 23, 24, 25].map((day) => buildFile(day));
+
+  expect(getExpiredNames(files, buildFile(10).name)).toEqual([buildFile(21).name]);
+});
+
+test("does not count a truncated version among the 5", () => {
+  const truncated = buildFile(15, "abc123", 7);
+  const files = [...[11, 12, 13, 14, 16].map((day) => buildFile(day)), truncated];
+
+  expect(getExpiredNames(files, buildFile(16).name)).toEqual([truncated.name]);
+});
+
+test.each([
+  [["001.tmp", "002"], "abc123", 1],
+  [["001.tmp", "002"], "fff000", 0],
+  [["001", "002"], "abc123", 0],
+])("parts %j, seen by journal %s, hold %i abandoned uploads", (suffixes, journalId, count) => {
+  const versions = groupIntoVersions(buildParts(suffixes));
+
+  expect(selectAbandonedUploads(versions, journalId)).toHaveLength(count);
+});
