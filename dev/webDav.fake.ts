@@ -49,7 +49,8 @@ export function createFakeWebDav(fileSystem: FileSystem, directoryUri: string): 
     if (method === "GET") {
       return buildResponse(200, Buffer.from(await readFileBytes(fileSystem, fileUri)).toString());
     }
-    if (method === "MOVE") await fileSystem.moveFile(fileUri, getFileUri(headers.Destination ?? ""));
+    if (method === "MOVE")
+      await fileSystem.moveFile(fileUri, getFileUri(headers.Destination ?? ""));
     if (method === "DELETE") await fileSystem.remove(fileUri);
     return buildResponse(204);
   }

@@ -30,6 +30,8 @@ export const targetStateSchema = z.object({
   lastBackupRevision: z.string().nullable().default(null),
   lastStatus: z.enum(["ok", "failed", "never"]).default("never"),
   lastError: errorCodeSchema.nullable().default(null),
+  /** The attachments whose file was not on the phone for the last backup. */
+  missingMediaCount: z.number().default(0),
   isWaitingForWifi: z.boolean().default(false),
 });
 

@@ -43,6 +43,14 @@ export function formatVersionName(details: VersionDetails): string {
   return `dear-later_${time}_${journalId}_${sizeBytes}${isEncrypted ? "_encrypted" : ""}.zip`;
 }
 
+/** Returns a name that none of `versions` has, moving the time on by seconds if it must. */
+export function createVersionName(details: VersionDetails, versions: StoredVersion[]): string {
+  const name = formatVersionName(details);
+  if (!versions.some((version) => version.name === name)) return name;
+  const createdAt = new Date(Date.parse(details.createdAt) + 1_000).toISOString();
+  return createVersionName({ ...details, createdAt }, versions);
+}
+
 export function formatPartName(versionName: string, partIndex: number): string {
   return `${versionName}.${String(partIndex + 1).padStart(3, "0")}`;
 }
@@ -90,17 +98,17 @@ export function selectAbandonedUploads(versions: StoredVersion[], journalId: str
 }
 
 /**
- * Returns the versions of `journalId` that are incomplete or past the retained count.
- * `uploadedName` always stays, even when a clock that went back made it the oldest.
+ * Returns the versions of `journalId` that are incomplete or past the retained count after one more
+ * upload. `earlierVersions` is the listing from before that upload, so the new version stays even
+ * when a clock that went back makes it the oldest.
  */
 export function selectExpiredVersions(
-  versions: StoredVersion[],
+  earlierVersions: StoredVersion[],
   journalId: string,
-  uploadedName: string,
 ): StoredVersion[] {
-  const others = versions.filter(
-    (version) => version.journalId === journalId && version.name !== uploadedName,
-  );
-  const retained = others.filter(({ isComplete }) => isComplete).slice(0, RETAINED_VERSION_COUNT - 1);
-  return others.filter((version) => !retained.includes(version));
+  const ownVersions = earlierVersions.filter((version) => version.journalId === journalId);
+  const retainedVersions = ownVersions
+    .filter(({ isComplete }) => isComplete)
+    .slice(0, RETAINED_VERSION_COUNT - 1);
+  return ownVersions.filter((version) => !retainedVersions.includes(version));
 }

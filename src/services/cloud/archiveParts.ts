@@ -14,7 +14,11 @@ interface FileRange {
   end: number;
 }
 
-type DownloadFile = (name: string, destinationUri: string, options: ProgressOptions) => Promise<void>;
+type DownloadFile = (
+  name: string,
+  destinationUri: string,
+  options: ProgressOptions,
+) => Promise<void>;
 
 async function appendRange(
   fileSystem: FileSystem,
@@ -63,7 +67,11 @@ export async function downloadVersion(
   let writer: FileWriter | undefined;
   try {
     for (const [index, name] of fileNames.entries()) {
-      const progress = scaleProgress(options, index / fileNames.length, (index + 1) / fileNames.length);
+      const progress = scaleProgress(
+        options,
+        index / fileNames.length,
+        (index + 1) / fileNames.length,
+      );
       await downloadFile(name, partUri, progress);
       if (fileNames.length === 1) return await fileSystem.moveFile(partUri, destinationUri);
 

@@ -17,7 +17,11 @@ export interface ArchiveStorage {
   listFiles(options: ProgressOptions): Promise<RemoteFile[]>;
   /** Resolves once the stored size has been verified. */
   writeArchive(archive: LocalArchive, options: ProgressOptions): Promise<void>;
-  readArchive(version: StoredVersion, destinationUri: string, options: ProgressOptions): Promise<void>;
+  readArchive(
+    version: StoredVersion,
+    destinationUri: string,
+    options: ProgressOptions,
+  ): Promise<void>;
   removeFile(name: string, options: ProgressOptions): Promise<void>;
 }
 

@@ -12,7 +12,10 @@ import { waitForDelay } from "./delay";
 const VERIFY_DELAYS_MS = [0, 1_000, 4_000, 10_000];
 
 /** The target for iCloud Drive or an Android directory. */
-export function createDriveTarget(context: ServiceContext, directory: RemoteDirectory): CloudTarget {
+export function createDriveTarget(
+  context: ServiceContext,
+  directory: RemoteDirectory,
+): CloudTarget {
   const { fileSystem } = context;
   const findFile = async (name: string) =>
     (await directory.list()).find((file) => file.name === name);

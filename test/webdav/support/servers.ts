@@ -14,7 +14,8 @@ export const UNICODE_ACCOUNT = { username: "作者", password: "pä:ß密Í$" };
 export const BODY_LIMIT_BYTES = 100_000;
 
 const START_POLL_INTERVAL_MS = 50;
-const APACHE_MODULES = "mpm_event authn_core authn_file authz_core authz_user auth_basic dav dav_fs";
+const APACHE_MODULES =
+  "mpm_event authn_core authn_file authz_core authz_user auth_basic dav dav_fs";
 
 export type ServerName = keyof typeof SERVER_COMMANDS;
 
@@ -180,7 +181,9 @@ export async function startWebDavServer(name: ServerName): Promise<WebDavServer>
   return {
     port,
     createCollection(parentPath = "") {
-      const directory = createSharedDirectory(path.join(dataDirectory, parentPath, "me@home 日记-"));
+      const directory = createSharedDirectory(
+        path.join(dataDirectory, parentPath, "me@home 日记-"),
+      );
       return { urlPath: `/${path.relative(dataDirectory, directory)}`, directory };
     },
     async stop() {

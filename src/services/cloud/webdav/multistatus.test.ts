@@ -8,15 +8,14 @@ function buildDocument(href: string, properties: string): string {
   </d:response></d:multistatus>`;
 }
 
-test.each([
-  "me@home.zip",
-  "/dav/me%40home.zip",
-  "https://other.example.com/dav/100%/me@home.zip",
-])("takes the last segment of the href %s", (href) => {
-  const xml = buildDocument(href, "<lp1:getcontentlength>12</lp1:getcontentlength>");
+test.each(["me@home.zip", "/dav/me%40home.zip", "https://other.example.com/dav/100%/me@home.zip"])(
+  "takes the last segment of the href %s",
+  (href) => {
+    const xml = buildDocument(href, "<lp1:getcontentlength>12</lp1:getcontentlength>");
 
-  expect(parseMultistatus(xml)).toEqual([{ name: "me@home.zip", sizeBytes: 12 }]);
-});
+    expect(parseMultistatus(xml)).toEqual([{ name: "me@home.zip", sizeBytes: 12 }]);
+  },
+);
 
 test("omits a collection whose href has no trailing slash", () => {
   const xml = buildDocument("/dav/DearLater", "<d:resourcetype><d:collection/></d:resourcetype>");
@@ -25,7 +24,9 @@ test("omits a collection whose href has no trailing slash", () => {
 });
 
 test("returns a null size when the server reports none", () => {
-  expect(parseMultistatus(buildDocument("a.zip", ""))).toEqual([{ name: "a.zip", sizeBytes: null }]);
+  expect(parseMultistatus(buildDocument("a.zip", ""))).toEqual([
+    { name: "a.zip", sizeBytes: null },
+  ]);
 });
 
 test.each(["", "<error/>", buildDocument("a.zip", "").replace("</d:multistatus>", "")])(

@@ -43,7 +43,10 @@ async function startMockServer(getReply: (method: string) => MockReply) {
 describe("against a mock server", () => {
   test.each<[MockReply, string]>([
     [{ status: 401 }, "WEBDAV_AUTHENTICATION_FAILED"],
-    [{ status: 401, headers: { "WWW-Authenticate": 'Digest realm="Basic"' } }, "WEBDAV_DIGEST_ONLY"],
+    [
+      { status: 401, headers: { "WWW-Authenticate": 'Digest realm="Basic"' } },
+      "WEBDAV_DIGEST_ONLY",
+    ],
     [
       { status: 401, headers: { "WWW-Authenticate": 'Digest realm="a", Basic realm="a"' } },
       "WEBDAV_AUTHENTICATION_FAILED",

@@ -52,7 +52,10 @@ async function uploadVerifiedFile(
   await client.uploadFile(name, uri, onProgress);
   const storedBytes = await client.getFileSize(name);
   if (storedBytes !== sizeBytes) {
-    throw new AppError("UPLOAD_INCOMPLETE", `${name} has size ${storedBytes}, expected ${sizeBytes}`);
+    throw new AppError(
+      "UPLOAD_INCOMPLETE",
+      `${name} has size ${storedBytes}, expected ${sizeBytes}`,
+    );
   }
 }
 

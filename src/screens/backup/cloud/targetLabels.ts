@@ -1,0 +1,54 @@
+import type { TargetKind, TargetState } from "@/domain/cloud/targetState";
+import { formatDayAndMonth, toLocalDate, type Instant, type LocalDate } from "@/domain/dates";
+import type { CloudDrive } from "@/platform/cloud/types";
+
+export interface TargetLabels {
+  /** Completes "Back up now to …". */
+  destination: string;
+  /** Who can read a backup that is not encrypted. */
+  readers: string;
+  /** The status while the target is off. */
+  description: string;
+  lastBackup: string;
+}
+
+const LABELS: Record<CloudDrive["provider"] | "webdav", TargetLabels> = {
+  icloud: {
+    destination: "iCloud Drive",
+    readers: "Apple, and anyone who can sign in to your iCloud,",
+    description: "Back up daily to your iCloud Drive",
+    // The app copies into the iCloud container. iOS uploads the copy later, and does not say when.
+    lastBackup: "Handed to iCloud",
+  },
+  directory: {
+    destination: "your cloud drive",
+    readers: "Your storage provider, and any person or app that can open the folder,",
+    description: "Back up daily to a folder you choose",
+    lastBackup: "Last backup",
+  },
+  webdav: {
+    destination: "your WebDAV server",
+    readers: "Whoever runs the server, and anyone with its password,",
+    description: "Nextcloud, a NAS or any WebDAV service",
+    lastBackup: "Last backup",
+  },
+};
+
+export function getTargetLabels(kind: TargetKind, { provider }: CloudDrive): TargetLabels {
+  return LABELS[kind === "webdav" ? kind : provider];
+}
+
+export function formatTargetStatus(
+  { isEnabled, lastStatus, lastBackupAt }: TargetState,
+  labels: TargetLabels,
+  today: LocalDate,
+  formatTime: (instant: Instant) => string,
+): string {
+  if (!isEnabled) {
+    return lastStatus === "failed" && lastBackupAt === null ? "Not connected" : labels.description;
+  }
+  if (lastBackupAt === null) return "No backup yet";
+  const date = toLocalDate(lastBackupAt);
+  const day = date === today ? "today" : formatDayAndMonth(date, today);
+  return `${labels.lastBackup} ${day} at ${formatTime(lastBackupAt)}`;
+}
