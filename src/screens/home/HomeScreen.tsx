@@ -16,6 +16,7 @@ import { useToday } from "@/state/today";
 
 import { HomeHero } from "./HomeHero";
 import { UpcomingLetters } from "./UpcomingLetters";
+import { BackupFailureNotice } from "../backup/cloud/BackupFailureNotice";
 import { CheckInCard } from "../journal/CheckInCard";
 import { OnThisDayCard } from "../journal/OnThisDayCard";
 
@@ -53,6 +54,7 @@ export function HomeScreen() {
         {({ counts, featuredLetter, upcomingLetters }) => (
           <>
             {featuredLetter ? <HomeHero letter={featuredLetter} counts={counts} /> : <EmptyHero />}
+            <BackupFailureNotice />
             <CheckInCard />
             <UpcomingLetters letters={upcomingLetters} />
             <OnThisDayCard />
