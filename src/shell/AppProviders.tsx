@@ -1,5 +1,5 @@
 import { StatusBar } from "expo-status-bar";
-import type { ReactNode } from "react";
+import { useLayoutEffect, type ReactNode } from "react";
 import { StyleSheet, useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
@@ -9,6 +9,7 @@ import { ErrorBoundary } from "@/components/ErrorBoundary";
 import { OverlayProvider } from "@/components/overlay/OverlayProvider";
 import type { Adapters } from "@/platform/adapters";
 import { AdaptersContext } from "@/platform/AdaptersContext";
+import { LockGate } from "@/screens/lock/LockGate";
 import { useSettings } from "@/state/settings";
 import { ThemeProvider } from "@/theme/ThemeProvider";
 
@@ -24,6 +25,9 @@ export function AppProviders({ adapters, children }: AppProvidersProps) {
   const systemColorScheme = useColorScheme() === "dark" ? "dark" : "light";
   const colorScheme = appearance === "system" ? systemColorScheme : appearance;
 
+  const { appWindow } = adapters;
+  useLayoutEffect(() => appWindow.setAppearance(appearance), [appWindow, appearance]);
+
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -33,7 +37,9 @@ export function AppProviders({ adapters, children }: AppProvidersProps) {
               <StatusBar style={colorScheme === "dark" ? "light" : "dark"} />
               <ErrorBoundary>
                 <JournalProvider>
-                  <OverlayProvider>{children}</OverlayProvider>
+                  <LockGate>
+                    <OverlayProvider>{children}</OverlayProvider>
+                  </LockGate>
                 </JournalProvider>
               </ErrorBoundary>
             </ThemeProvider>

@@ -10,23 +10,22 @@ export interface NativeProduct {
 
 export interface NativePurchase {
   productId: string;
-  /** StoreKit's transaction id, or Play's purchase token. */
-  token: string;
   state: "purchased" | "pending" | "suspended" | "unverified";
-  needsAcknowledgement: boolean;
   /** Milliseconds since the epoch. StoreKit only. */
-  expiresAtMs?: number | null;
+  expiresAtMs?: number;
+  /** The purchase token, until it is acknowledged. Play only. */
+  unacknowledgedToken?: string | null;
 }
 
-/** The functions of `modules/store-billing`. They report the store's data and decide nothing. */
+/** The functions of `modules/store-billing`. They report the store's data and grant nothing. */
 export interface StoreBillingModule {
   getProducts(productIds: string[]): Promise<NativeProduct[]>;
   getPurchases(): Promise<NativePurchase[]>;
-  purchase(productId: string): Promise<"purchased" | "pending">;
-  /** Play only: StoreKit transactions are finished natively, so none needs it. */
-  acknowledge(token: string): Promise<void>;
-  /** Runs `AppStore.sync`. Play has no equivalent, and resolves at once. */
-  sync(): Promise<void>;
+  purchase(productId: string): Promise<NativePurchase[]>;
+  /** Play only. StoreKit transactions are finished natively. */
+  acknowledge?(purchaseToken: string): Promise<void>;
+  /** StoreKit only. Runs `AppStore.sync`, which asks the user to sign in. */
+  sync?(): Promise<void>;
   addListener(eventName: "onPurchasesChange", listener: () => void): { remove(): void };
 }
 

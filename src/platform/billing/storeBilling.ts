@@ -21,7 +21,7 @@ const PERIOD_UNITS: Record<string, BillingPeriod["unit"]> = {
 const ERROR_CODES: Record<string, ErrorCode> = {
   ERR_STORE_UNREACHABLE: "BILLING_UNREACHABLE",
   ERR_STORE_REFUSED: "BILLING_REFUSED",
-  ERR_STORE_UNVERIFIED: "BILLING_UNVERIFIED",
+  ERR_STORE_ALREADY_OWNED: "BILLING_ALREADY_OWNED",
 };
 
 function getNativeCode(error: unknown): string {
@@ -58,36 +58,50 @@ function toStoreEntitlement(purchases: NativePurchase[]): StoreEntitlement {
   return { status: isPending ? "pending" : "notSubscribed" };
 }
 
-async function queryEntitlement(store: StoreBillingModule): Promise<StoreEntitlement> {
-  const purchases = (await store.getPurchases()).filter(({ productId }) =>
-    ALL_PRODUCT_IDS.includes(productId),
-  );
-  for (const { state, needsAcknowledgement, token } of purchases) {
+/** Acknowledges the paid membership purchases, and returns the entitlement that they give. */
+async function processPurchases(
+  store: StoreBillingModule,
+  allPurchases: NativePurchase[],
+): Promise<StoreEntitlement> {
+  const purchases = allPurchases.filter(({ productId }) => ALL_PRODUCT_IDS.includes(productId));
+  for (const { state, unacknowledgedToken } of purchases) {
     // Play refunds a purchase that is not acknowledged in three days. The writer has paid, so a
     // failure here does not withhold the membership, and the next query retries it.
-    if (state === "purchased" && needsAcknowledgement) {
-      await store.acknowledge(token).catch(console.warn);
+    if (state === "purchased" && unacknowledgedToken) {
+      await store.acknowledge?.(unacknowledgedToken).catch(console.warn);
     }
   }
   return toStoreEntitlement(purchases);
 }
 
-async function confirmEntitlement(store: StoreBillingModule): Promise<StoreEntitlement> {
-  const entitlement = await queryEntitlement(store);
+async function queryEntitlement(store: StoreBillingModule): Promise<StoreEntitlement> {
+  const entitlement = await processPurchases(store, await store.getPurchases());
   // Offline, both stores answer from a cache that lacks the latest renewal. The product request
   // then rejects, so the stored entitlement keeps its three days of grace.
   if (entitlement.status === "notSubscribed") await store.getProducts(ALL_PRODUCT_IDS);
   return entitlement;
 }
 
+async function restoreEntitlement(store: StoreBillingModule): Promise<StoreEntitlement> {
+  await store.sync?.();
+  return queryEntitlement(store);
+}
+
 async function purchaseProduct(
   store: StoreBillingModule,
   productId: string,
 ): Promise<PurchaseResult> {
-  if ((await store.purchase(productId)) === "pending") return { status: "pending" };
-  const entitlement = await queryEntitlement(store);
+  // Play would sell the second plan beside an active, pending or suspended one, and charge for both.
+  const ownedPurchases = await store.getPurchases();
+  const owned = await processPurchases(store, ownedPurchases);
+  if (owned.status !== "notSubscribed") return owned;
+  if (ownedPurchases.some(({ state }) => state === "suspended")) {
+    throw new AppError("BILLING_SUSPENDED", `A suspended purchase blocks productId ${productId}`);
+  }
+
+  const entitlement = await processPurchases(store, await store.purchase(productId));
   if (entitlement.status !== "notSubscribed") return entitlement;
-  throw new AppError("BILLING_UNVERIFIED", `productId ${productId} is not active after purchase`);
+  throw new AppError("BILLING_UNVERIFIED", `The purchase of productId ${productId} is unverified`);
 }
 
 /** `getModule` is called on first use, so construction succeeds in a build without the module. */
@@ -102,14 +116,8 @@ export function createStoreBilling(
       return products.map((product) => ({ ...product, period: parsePeriod(product.period) }));
     },
     purchase: (productId) => purchaseProduct(getModule(), productId).catch(handleCancellation),
-    restore() {
-      const store = getModule();
-      return store
-        .sync()
-        .then(() => confirmEntitlement(store))
-        .catch(handleCancellation);
-    },
-    getEntitlement: () => confirmEntitlement(getModule()).catch(rethrowAsAppError),
+    restore: () => restoreEntitlement(getModule()).catch(handleCancellation),
+    getEntitlement: () => queryEntitlement(getModule()).catch(rethrowAsAppError),
     subscribeToUpdates(listener) {
       const subscription = getModule().addListener("onPurchasesChange", listener);
       return () => subscription.remove();

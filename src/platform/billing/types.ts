@@ -12,7 +12,7 @@ export interface Storefront {
   termsUrl: string;
 }
 
-/** Each call rejects with `BILLING_UNREACHABLE`, `BILLING_REFUSED` or `BILLING_UNVERIFIED`. */
+/** A store failure rejects with an `AppError` whose code starts with `BILLING_`. */
 export interface Billing {
   storefront: Storefront;
   getProducts(): Promise<Product[]>;

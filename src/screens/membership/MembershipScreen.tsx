@@ -100,7 +100,7 @@ function Membership({ isAboveCompose }: { isAboveCompose: boolean }) {
               />
             )}
             <StoreLinks
-              canManage={status.type !== "free"}
+              canManage={status.type !== "free" || purchaseErrorMessage !== null}
               restore={restore}
               isPurchasing={purchase.isRunning}
             />

@@ -1,0 +1,54 @@
+import type { Scene } from "./scene";
+import type { PreviewPage } from "../browser/support/previewPage";
+
+function setStoreState({ page }: PreviewPage, state: object): Promise<unknown> {
+  return page.evaluate(`Object.assign(devBilling.state, ${JSON.stringify(state)})`);
+}
+
+async function subscribe(preview: PreviewPage, mode: string, route = "/membership"): Promise<void> {
+  await preview.goto(route);
+  const button = preview.page.getByRole("button", { name: /^Subscribe/ });
+  await button.waitFor();
+  await setStoreState(preview, { mode });
+  await button.click();
+}
+
+async function becomeMember(preview: PreviewPage, route?: string): Promise<void> {
+  await subscribe(preview, "succeed", route);
+  await preview.page.getByText("You're a member").waitFor();
+}
+
+async function openWithStoreState(preview: PreviewPage, state: object): Promise<void> {
+  await setStoreState(preview, state);
+  await preview.goto("/membership");
+}
+
+const SCENES: Record<string, Scene["prepare"]> = {
+  membership: (preview) => preview.goto("/membership"),
+  "membership-links": async (preview) => {
+    await preview.goto("/membership");
+    await preview.page.getByRole("button", { name: "Terms of use" }).scrollIntoViewIfNeeded();
+  },
+  "membership-loading": (preview) => openWithStoreState(preview, { mode: "slow" }),
+  "membership-unreachable": (preview) => openWithStoreState(preview, { mode: "unreachable" }),
+  "membership-no-products": (preview) => openWithStoreState(preview, { products: [] }),
+  "membership-purchasing": (preview) => subscribe(preview, "slow"),
+  "membership-pending": (preview) => subscribe(preview, "pending"),
+  "membership-refused": (preview) => subscribe(preview, "refuse"),
+  "membership-member": (preview) => becomeMember(preview, "/subscribe"),
+  "membership-offline-grace": async (preview) => {
+    await becomeMember(preview);
+    await preview.advanceDays(367);
+    await openWithStoreState(preview, { mode: "unreachable" });
+  },
+  "membership-lapsed": async (preview) => {
+    await becomeMember(preview);
+    await preview.page.evaluate("devBilling.endSubscription()");
+  },
+};
+
+export const membershipScenes: Scene[] = Object.entries(SCENES).map(([name, prepare]) => ({
+  name,
+  hasSampleData: false,
+  prepare,
+}));
