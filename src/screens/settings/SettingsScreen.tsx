@@ -8,6 +8,7 @@ import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { SectionLabel } from "@/components/SectionLabel";
 import { SettingsRow } from "@/components/SettingsRow";
+import { DeleteAllDataRow } from "@/screens/backup/DeleteAllDataRow";
 import { SPACING } from "@/theme/tokens";
 
 import { AppearanceControl } from "./AppearanceControl";
@@ -32,6 +33,11 @@ export function SettingsScreen() {
           status="No account, no tracking, no server"
           onPress={() => router.push("/privacy")}
         />
+      </RowGroup>
+
+      <SectionLabel>Your data</SectionLabel>
+      <RowGroup>
+        <DeleteAllDataRow />
       </RowGroup>
 
       <AppText variant="caption" color="textSecondary" align="center" style={styles.version}>
