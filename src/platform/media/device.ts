@@ -6,7 +6,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
-import { requestPermissionsAsync, saveToLibraryAsync } from "expo-media-library/legacy";
+import { Asset, requestPermissionsAsync } from "expo-media-library";
 import get from "lodash/get";
 
 import { getStoredPhotoSize } from "@/domain/attachmentLimits";
@@ -77,14 +77,14 @@ const deviceMedia: Media = {
     }
   },
 
-  // `Asset.create`, the successor of this call, returns the asset and so needs read permission.
   async saveToLibrary(uri) {
+    // Write-only, and none of the READ_MEDIA permissions. Android 13 and later asks nothing.
     const { granted, status } = await requestPermissionsAsync(true, []);
     if (!granted) {
       throw new AppError("PHOTO_LIBRARY_DENIED", `add-only permission has status ${status}`);
     }
-    await saveToLibraryAsync(uri).catch((cause: unknown) => {
-      throw new AppError("PHOTO_LIBRARY_SAVE_FAILED", "saveToLibraryAsync rejected", { cause });
+    await Asset.create(uri).catch((cause: unknown) => {
+      throw new AppError("PHOTO_LIBRARY_SAVE_FAILED", "Asset.create rejected", { cause });
     });
   },
 };

@@ -7,6 +7,7 @@ import { Overlay } from "@/components/overlay/Overlay";
 import type { AttachmentFile } from "@/domain/attachment";
 
 import { ExportButtons } from "./ExportButtons";
+import { useScreenBlur } from "./useScreenBlur";
 import { ViewerFrame } from "./ViewerFrame";
 import { ZoomablePhoto } from "./ZoomablePhoto";
 
@@ -23,10 +24,17 @@ interface PhotoViewerProps extends Omit<PhotoPagerProps, "initialIndex"> {
 
 export function PhotoViewer({ photos, photoId, onClose }: PhotoViewerProps) {
   const initialIndex = photos.findIndex((photo) => photo.id === photoId);
+  if (initialIndex < 0) return null;
+
+  return <PhotoOverlay photos={photos} initialIndex={initialIndex} onClose={onClose} />;
+}
+
+function PhotoOverlay(pagerProps: PhotoPagerProps) {
+  useScreenBlur(pagerProps.onClose);
 
   return (
-    <Overlay visible={initialIndex >= 0} onClose={onClose}>
-      <PhotoPager photos={photos} initialIndex={initialIndex} onClose={onClose} />
+    <Overlay visible onClose={pagerProps.onClose}>
+      <PhotoPager {...pagerProps} />
     </Overlay>
   );
 }

@@ -1,0 +1,76 @@
+import type { Page } from "playwright-core";
+
+import type { Scene } from "./scene";
+import {
+  attachFile,
+  attachPhotos,
+  attachRecording,
+  attachVideo,
+  clickButton,
+  getSamplePhotos,
+  sealAndOpen,
+  startRecording,
+  subscribeFromCompose,
+} from "../browser/support/attachments";
+
+function createComposeScene(name: string, prepare: (page: Page) => Promise<unknown>): Scene {
+  return {
+    name,
+    hasSampleData: false,
+    async prepare({ page, goto }) {
+      await goto("/compose");
+      await prepare(page);
+    },
+  };
+}
+
+async function attachEveryType(page: Page): Promise<void> {
+  await subscribeFromCompose(page);
+  await attachPhotos(page, getSamplePhotos(5));
+  await attachRecording(page);
+  await attachVideo(page, "First snow.webm");
+  await attachFile(
+    page,
+    "Lease for the flat on Willow Street, signed.pdf",
+    Buffer.alloc(1_400_000),
+  );
+}
+
+async function scrollToButton(page: Page, name: RegExp): Promise<void> {
+  await page.getByRole("button", { name }).evaluate((button) => button.scrollIntoView());
+}
+
+export const attachmentsScenes: Scene[] = [
+  createComposeScene("photos-left-out", async (page) => {
+    await attachPhotos(page, [...getSamplePhotos(3), Buffer.from("not a photo")]);
+    await scrollToButton(page, /^Remove photo 3/);
+  }),
+  createComposeScene("photo-viewer", async (page) => {
+    await attachPhotos(page, getSamplePhotos(3));
+    await clickButton(page, "View photo 2 of 3");
+  }),
+  createComposeScene("recorder-recording", async (page) => {
+    await subscribeFromCompose(page);
+    await startRecording(page);
+  }),
+  createComposeScene("recorder-review", async (page) => {
+    await subscribeFromCompose(page);
+    await startRecording(page);
+    await clickButton(page, "Stop recording");
+  }),
+  createComposeScene("video-viewer", async (page) => {
+    await subscribeFromCompose(page);
+    await attachVideo(page, "First snow.webm");
+    await clickButton(page, "Play First snow.webm");
+  }),
+  createComposeScene("compose-attachments", async (page) => {
+    await attachEveryType(page);
+    await scrollToButton(page, /^Remove Lease/);
+  }),
+  createComposeScene("reader-attachments", async (page) => {
+    await attachEveryType(page);
+    await sealAndOpen(page, "The first winter");
+    await clickButton(page, "Play Voice note");
+    await scrollToButton(page, /^Share: Lease/);
+  }),
+];
