@@ -148,7 +148,7 @@ describe("audio", () => {
   });
 
   test.each<[string, () => unknown]>([
-    ["another screen opens", () => act(() => router.push("/compose"))],
+    ["another screen opens", () => act(async () => router.push("/search"))],
     ["the app enters the background", () => setAppState("background")],
     ["a video starts", () => press("Play Beach.mp4")],
   ])("stops when %s", async (_, trigger) => {

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { isAvailableAsync } from "expo-sharing";
+import { Platform } from "react-native";
 
 import { deviceDocuments } from "./device";
 
@@ -15,9 +16,12 @@ test.each(["pick", "pickInPlace"] as const)("%s returns null on cancellation", a
 });
 
 test.each([
-  ["pick", true],
-  ["pickInPlace", false],
-] as const)("%s passes copyToCacheDirectory %p", async (method, copyToCacheDirectory) => {
+  ["pick", "android", true],
+  ["pick", "ios", false],
+  ["pickInPlace", "android", false],
+  ["pickInPlace", "ios", false],
+] as const)("%s on %s passes copyToCacheDirectory %p", async (method, os, copyToCacheDirectory) => {
+  jest.replaceProperty(Platform, "OS", os);
   picker.mockResolvedValue({ canceled: true, assets: null });
 
   await deviceDocuments[method](["*/*"]);

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { isAvailableAsync, shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 
 import { AppError } from "@/domain/errors";
 
@@ -29,9 +30,9 @@ async function pickDocument(
 }
 
 export const deviceDocuments: Documents = {
-  pick: (mimeTypes) => pickDocument(mimeTypes, true),
+  // The iOS system picker always makes a copy. Copying that one would leave it behind.
+  pick: (mimeTypes) => pickDocument(mimeTypes, Platform.OS === "android"),
 
-  // Android returns the original. iOS returns the copy that the system picker always makes.
   async pickInPlace(mimeTypes) {
     const document = await pickDocument(mimeTypes, false);
     return document && { ...document, ...toPickedFile(document.uri) };

@@ -1,5 +1,5 @@
 export interface PickedDocument {
-  /** A copy in the cache directory, which the caller removes. */
+  /** A temporary copy, which the caller removes. */
   uri: string;
   name: string;
   mimeType: string | null;
@@ -16,7 +16,7 @@ export interface PickedFile {
 export interface Documents {
   /** Opens the system file picker. Returns null when the user cancels. */
   pick(mimeTypes: string[]): Promise<PickedDocument | null>;
-  /** Like `pick`, without the cache copy, so that the caller can check `sizeBytes` first. */
+  /** Like `pick`, but returns the original where possible, to check its size before copying. */
   pickInPlace(mimeTypes: string[]): Promise<(Omit<PickedDocument, "uri"> & PickedFile) | null>;
   /** Opens the share sheet. The receiver sees the last segment of `uri` as the file name. */
   share(uri: string, mimeType: string): Promise<void>;
