@@ -34,12 +34,13 @@ async function enableTarget(
   const { isEnabled, lastBackupAt } = await getTargetState(context, kind);
   const { journalId } = await context.database.read(readBackupState);
   const hasOwnVersion = versions.some((version) => version.journalId === journalId);
+  // With another iCloud account or an emptied directory, the recorded backup is not there.
+  const backupAt = hasOwnVersion ? lastBackupAt : null;
   await updateTargetState(context, kind, {
     isEnabled: true,
-    lastStatus: lastBackupAt === null ? "never" : "ok",
+    lastBackupAt: backupAt,
+    lastStatus: backupAt === null ? "never" : "ok",
     lastError: null,
-    // Another iCloud account or an emptied directory needs a backup of an unchanged journal too.
-    ...(!hasOwnVersion && { lastBackupRevision: null }),
   });
   resumeAutomaticBackup(context, kind);
   return { restorableVersion: isEnabled || hasOwnVersion ? null : (versions[0] ?? null) };
