@@ -3,6 +3,7 @@ import { type ChainedCommands, Editor } from "@tiptap/core";
 import type { EditorEvent, TextFormat } from "@/platform/editor/protocol";
 
 import { SCHEMA_EXTENSIONS } from "./extensions";
+import { serializeDocument } from "./serializeDocument";
 
 const FORMAT_COMMANDS: Record<TextFormat, (chain: ChainedCommands) => ChainedCommands> = {
   bold: (chain) => chain.toggleMark("bold"),
@@ -78,7 +79,7 @@ export function createEditor(html: string, sendEvent: (event: EditorEvent) => vo
   }
 
   editor.on("update", () => {
-    sendEvent({ type: "change", html: editor.isEmpty ? "" : editor.getHTML() });
+    sendEvent({ type: "change", html: serializeDocument(editor) });
     updatePlaceholder();
   });
   // Focus and blur dispatch a transaction too.

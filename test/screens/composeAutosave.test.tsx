@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 
 import { saveDraft } from "@/services/letters/drafts";
+import { updateSettings } from "@/services/settings/settings";
 
 import { buildDraft } from "../support/builders";
 import { AUTOSAVE_WAIT_MS, listStoredLetters, renderDraft } from "../support/compose";
@@ -73,6 +74,15 @@ describe("autosave", () => {
 });
 
 describe("leaving", () => {
+  test("blurs the editor in the background when the app lock is on", async () => {
+    const app = await renderApp({ url: "/compose" });
+    await act(() => updateSettings(app, { appLockOn: true }));
+
+    await setAppState("background");
+
+    expect(app.editor.commands).toContainEqual({ type: "blur" });
+  });
+
   test("makes no draft when the form is untouched", async () => {
     const app = await renderApp({ url: "/compose" });
 

@@ -73,13 +73,30 @@ export function ComposeForm({ source }: { source: EditableSource }) {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isTypingBody = isKeyboardVisible && editor.status.isFocused;
 
-  /** `Keyboard.dismiss`, which sheets and the scroll view call, does not reach a WebView. */
+  /** `Keyboard.dismiss`, which every sheet calls, does not reach a WebView. */
   function blurEditor() {
     editor.sendCommand({ type: "blur" });
   }
 
+  // The form is gone from here on, so the closing transition cannot show the sealed text.
+  if (sealedLetter) {
+    return (
+      <Screen isScrollable={false}>
+        <SealingAnimation
+          kind={sealedLetter.kind}
+          title={sealedLetter.title}
+          onStamp={() => system.playHaptic("impact")}
+          onFinish={finishSealing.run}
+        />
+      </Screen>
+    );
+  }
+
   const headerAction = isTypingBody ? (
-    <Button label="Seal" disabled={isAttaching} onPress={seal.run} style={styles.headerButton} />
+    <>
+      <IconButton icon="chevron-down" label="Hide keyboard" onPress={blurEditor} />
+      <Button label="Seal" disabled={isAttaching} onPress={seal.run} style={styles.headerButton} />
+    </>
   ) : (
     isStored && <IconButton icon="trash-outline" label="Delete draft" onPress={remove.run} />
   );
@@ -95,7 +112,7 @@ export function ComposeForm({ source }: { source: EditableSource }) {
           <SaveErrorNotice store={store} />
           <BodyCounter store={store} />
           {isTypingBody ? (
-            <KeyboardToolbar editor={editor} onDismiss={blurEditor} />
+            <KeyboardToolbar editor={editor} />
           ) : (
             <FooterActions>
               <Button
@@ -125,14 +142,6 @@ export function ComposeForm({ source }: { source: EditableSource }) {
           </View>
         </View>
       </ScrollView>
-      {sealedLetter && (
-        <SealingAnimation
-          kind={sealedLetter.kind}
-          title={sealedLetter.title}
-          onStamp={() => system.playHaptic("impact")}
-          onFinish={finishSealing.run}
-        />
-      )}
     </Screen>
   );
 }

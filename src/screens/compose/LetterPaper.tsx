@@ -75,10 +75,10 @@ export function LetterPaper(props: LetterPaperProps) {
 }
 
 const styles = StyleSheet.create({
-  paper: { paddingHorizontal: SPACING.screen, paddingTop: SPACING.lg, paddingBottom: 6 },
+  paper: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.lg },
   reply: { flexDirection: "row", gap: 6, paddingTop: SPACING.xs },
   replyText: { flex: 1 },
   divider: { marginTop: SPACING.sm, marginBottom: 6 },
   // The buttons reach the paper's edges, so that eight touch targets fit on a 390-point screen.
-  toolbar: { marginHorizontal: -SPACING.screen },
+  toolbar: { marginHorizontal: -SPACING.screen, marginBottom: -10 },
 });

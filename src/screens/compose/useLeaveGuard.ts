@@ -7,6 +7,7 @@ import { useConfirm } from "@/components/overlay/useConfirm";
 import { getErrorMessage } from "@/domain/errors";
 import { useAction } from "@/hooks/useAction";
 import { useAppStateChange } from "@/hooks/useAppStateChange";
+import { useSettings } from "@/state/settings";
 
 import type { DraftStore } from "./draftStore";
 import type { RichTextEditor } from "./useRichTextEditor";
@@ -54,6 +55,10 @@ export function useLeaveGuard(store: DraftStore, editor: RichTextEditor, isAttac
 
   useAppStateChange((status) => {
     if (status === "active") return;
+    // The editor's keyboard would otherwise return above the lock screen, and type into the draft.
+    if (status === "background" && useSettings.getState().appLockOn) {
+      editor.sendCommand({ type: "blur" });
+    }
     // The first save does not wait for the page, which the system may already have suspended.
     void saveChanges();
     void editor.flushChanges().then(saveChanges);

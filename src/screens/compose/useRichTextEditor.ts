@@ -46,7 +46,7 @@ export function useRichTextEditor({ appearance, getHtml, onChange, onCaretMove }
 
   /** Resolves once every keystroke so far has reached `onChange`. */
   async function flushChanges(): Promise<void> {
-    if (!isLoaded) return;
+    if (!isLoaded || !viewRef.current) return;
     lastRequestId.current += 1;
     const requestId = lastRequestId.current;
     await new Promise<void>((resolve) => {
