@@ -1,4 +1,4 @@
-import { act, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { Rect } from "react-native-svg";
 
@@ -111,6 +111,18 @@ describe("month view", () => {
     await press("May 2009");
 
     expect(await findButton("Sunday, 17 May 2009, Joyful, 1 check-in")).toBeOnTheScreen();
+  });
+
+  test("offers a retry when a month fails to load", async () => {
+    const app = await renderWithEntries("/calendar", [{ date: "2026-12-31", mood: "angry" }]);
+    const readSpy = jest.spyOn(app.database, "read").mockRejectedValue(new Error("SQLITE_IOERR"));
+    await press("Previous month");
+    readSpy.mockRestore();
+
+    const [retryButton] = await screen.findAllByRole("button", { name: "Try again" });
+    fireEvent.press(retryButton);
+
+    expect(await findButton("Thursday, 31 December 2026, Angry, 1 check-in")).toBeOnTheScreen();
   });
 
   test("starts the week on the device's first weekday", async () => {

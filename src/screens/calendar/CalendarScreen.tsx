@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useCallback } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/Screen";
@@ -12,7 +12,7 @@ import { useQuery } from "@/hooks/useQuery";
 import type { ServiceContext } from "@/services/context";
 import { getEntryCount } from "@/services/entries/summaries";
 import { useToday } from "@/state/today";
-import { SPACING } from "@/theme/tokens";
+import { COMPACT_WIDTH, SPACING } from "@/theme/tokens";
 
 import { MonthView } from "./MonthView";
 import { formatPeriod, getDefaultDate, type PeriodUnit } from "./periods";
@@ -26,6 +26,7 @@ const UNIT_OPTIONS = [
 /** The `date` parameter is the selected day, and `unit` is the view, so other screens can link. */
 export function CalendarScreen() {
   const today = useToday();
+  const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
   const params = useLocalSearchParams<{ date?: string; unit?: string }>();
   const date = localDateSchema.safeParse(params.date).data ?? today;
   const unit: PeriodUnit = params.unit === "year" ? "year" : "month";
@@ -35,7 +36,7 @@ export function CalendarScreen() {
   );
 
   const isCurrentPeriod = start === getDateRange(today, unit).start;
-  const periodText = isCurrentPeriod ? ` this ${unit}` : "";
+  const periodText = isCurrentPeriod && !isCompact ? ` this ${unit}` : "";
   const selectDate = (selectedDate: LocalDate) => router.setParams({ date: selectedDate });
   const viewProps = { date, today, onSelectDate: selectDate };
 

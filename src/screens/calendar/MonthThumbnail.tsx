@@ -91,6 +91,6 @@ export function MonthThumbnail({ start, today, moodsByDate, onPress }: MonthThum
 }
 
 const styles = StyleSheet.create({
-  month: { width: "33.33%", gap: 2, paddingHorizontal: 6, paddingVertical: SPACING.xs / 2 },
+  month: { width: "33.33%", gap: 2, paddingHorizontal: 6, paddingVertical: SPACING.xs },
   days: { aspectRatio: DAYS_PER_WEEK / MAX_WEEK_COUNT },
 });

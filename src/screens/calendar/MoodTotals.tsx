@@ -42,7 +42,7 @@ function MoodTotalRow({ total, maxEntryCount }: { total: MoodTotal; maxEntryCoun
     width: `${(100 * total.entryCount) / maxEntryCount}%`,
     backgroundColor: MOOD_COLORS[total.mood],
   } as const;
-  const tagText = total.tags.map((tag) => `${tag.name} (${tag.entryCount})`).join(", ");
+  const tagText = total.tags.map((tag) => `${tag.name}\u00a0(${tag.entryCount})`).join(", ");
 
   return (
     <View accessible style={styles.row}>

@@ -1,10 +1,10 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { IconButton } from "@/components/IconButton";
 import { PressableScale } from "@/components/PressableScale";
-import { SPACING } from "@/theme/tokens";
+import { COMPACT_WIDTH, SPACING } from "@/theme/tokens";
 
 interface PeriodStepperProps {
   title: string;
@@ -16,8 +16,15 @@ interface PeriodStepperProps {
 }
 
 export function PeriodStepper({ title, stepName, onStep, titleAction }: PeriodStepperProps) {
+  const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
   const titleText = (
-    <AppText variant="heading" align="center" numberOfLines={2} style={styles.titleText}>
+    <AppText
+      variant={isCompact ? "button" : "heading"}
+      maxFontSizeMultiplier={1.5}
+      align="center"
+      numberOfLines={2}
+      style={styles.titleText}
+    >
       {title}
     </AppText>
   );

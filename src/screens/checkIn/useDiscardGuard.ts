@@ -1,23 +1,19 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 
 import { useConfirm } from "@/components/overlay/useConfirm";
 
-interface DiscardGuardOptions {
-  hasChanges: boolean;
-  /** Ignores every exit, so that a write in progress can report its result. */
-  isSaving: boolean;
-}
-
 /**
  * Asks before any exit from a changed form: the close button, Android back and the iOS swipe.
- * Returns `allowExit`, which turns the guard off once the changes are stored.
+ * Returns `commitForm`, which ignores exits while `write` runs and allows them once it succeeds.
  */
-export function useDiscardGuard({ hasChanges, isSaving }: DiscardGuardOptions): () => void {
+export function useDiscardGuard(hasChanges: boolean) {
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const isExitAllowed = useRef(false);
+  const [isWriting, setIsWriting] = useState(false);
+  // A ref, because the form navigates before the next render.
+  const isCommitted = useRef(false);
 
   function confirmDiscard(): Promise<boolean> {
     return confirm({
@@ -29,13 +25,20 @@ export function useDiscardGuard({ hasChanges, isSaving }: DiscardGuardOptions): 
     });
   }
 
-  usePreventRemove(hasChanges || isSaving, async ({ data }) => {
-    if (isExitAllowed.current || (!isSaving && (await confirmDiscard()))) {
+  usePreventRemove(hasChanges || isWriting, async ({ data }) => {
+    if (isCommitted.current || (!isWriting && (await confirmDiscard()))) {
       navigation.dispatch(data.action);
     }
   });
 
-  return () => {
-    isExitAllowed.current = true;
+  return async function commitForm<Result>(write: () => Promise<Result>): Promise<Result> {
+    setIsWriting(true);
+    try {
+      const result = await write();
+      isCommitted.current = true;
+      return result;
+    } finally {
+      setIsWriting(false);
+    }
   };
 }

@@ -35,16 +35,17 @@ export function useEntryForm(entry: Entry | null, initialDate: LocalDate) {
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isAddingPhotos, setIsAddingPhotos] = useState(false);
   const [unlockedLetters, setUnlockedLetters] = useState<LetterSummary[]>([]);
+  const commitForm = useDiscardGuard(isAddingPhotos || !isEqual(values, initialValues));
+  useUnsavedPhotoCleanup(values.photos);
 
   const save = useAction(async () => {
     const { date, mood, note, photos, location } = values;
     setHasSubmitted(true);
     if (mood === null) throw new AppError("ENTRY_MOOD_REQUIRED", "mood is null");
 
-    const tagNames = getAllTagNames(values);
-    const letters = await saveEntry(context, { id, date, mood, note, tagNames, photos, location });
+    const input = { id, date, mood, note, tagNames: getAllTagNames(values), photos, location };
+    const letters = await commitForm(() => saveEntry(context, input));
     system.playHaptic("success");
-    allowExit();
     if (letters.length > 0) return setUnlockedLetters(letters);
     showToast("Check-in saved");
     closeForm();
@@ -58,17 +59,10 @@ export function useEntryForm(entry: Entry | null, initialDate: LocalDate) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await deleteEntry(context, id);
-    allowExit();
+    await commitForm(() => deleteEntry(context, id));
     showToast("Check-in deleted");
     closeForm();
   });
-
-  const allowExit = useDiscardGuard({
-    hasChanges: isAddingPhotos || !isEqual(values, initialValues),
-    isSaving: save.isRunning,
-  });
-  useUnsavedPhotoCleanup(values.photos);
 
   function updateValues(changes: Partial<EntryFormValues>): void {
     setValues((currentValues) => ({ ...currentValues, ...changes }));
