@@ -31,18 +31,26 @@ export async function findFirstEntryDate(sql: SqlExecutor): Promise<LocalDate | 
   return row?.date ?? null;
 }
 
-/** Returns the latest `limit` members of `dates` that have an entry, newest first. */
-export async function filterDatesWithEntries(
+/** Lists the days with an entry that have the month and day of `date` in an earlier year. */
+export async function listAnniversaryDates(
   sql: SqlExecutor,
-  dates: LocalDate[],
+  date: LocalDate,
   limit: number,
 ): Promise<LocalDate[]> {
-  const rows = await sql.getAll<{ value: LocalDate }>(
-    `SELECT value FROM json_each(?) WHERE EXISTS (SELECT 1 FROM entries WHERE date = value)
-     ORDER BY value DESC LIMIT ?`,
-    [JSON.stringify(dates), limit],
+  // One index lookup for each year of the journal.
+  const rows = await sql.getAll<{ anniversary: LocalDate }>(
+    `WITH RECURSIVE years (year) AS (
+       SELECT CAST(substr(?, 1, 4) AS INTEGER) - 1
+       UNION ALL
+       SELECT year - 1 FROM years
+       WHERE year > CAST(substr((SELECT min(date) FROM entries), 1, 4) AS INTEGER)
+     )
+     SELECT printf('%04d', year) || substr(?, 5) AS anniversary FROM years
+     WHERE EXISTS (SELECT 1 FROM entries WHERE date = anniversary)
+     ORDER BY year DESC LIMIT ?`,
+    [date, date, limit],
   );
-  return rows.map((row) => row.value);
+  return rows.map((row) => row.anniversary);
 }
 
 /** Lists the moods that occur in the range, most frequent first. */

@@ -115,7 +115,8 @@ test.each([
     range(2022, 2027).map((year) => `${year}-01-11`),
     ["2026-01-11", "2025-01-11", "2024-01-11"],
   ],
-  ["2028-02-29", ["2027-02-28", "2027-03-01", "2024-02-29"], ["2027-02-28", "2024-02-29"]],
+  ["2028-02-29", ["2027-02-28", "2027-03-01", "2024-02-29"], ["2024-02-29"]],
+  ["2027-01-11", [], []],
 ])("on %s, with entries on %j, looks back to %j", async (today, dates, expectedDates) => {
   const context = await launchServices(createTestDevice(`${today}T12:00:00`));
   for (const date of dates) await saveEntry(context, buildEntryInput({ date }));
@@ -164,5 +165,7 @@ test.each<[string, (context: ServiceContext) => Promise<unknown>]>([
   await runQuery(recordQueryPlans(context, planLines));
 
   expect(planLines).toContainEqual(expect.stringMatching(/^SEARCH (entries|letters) /));
-  expect(planLines.filter((line) => /^SCAN (?!json_each)/.test(line))).toEqual([]);
+  expect(planLines.filter((line) => /^SCAN (?!json_each|years|CONSTANT ROW)/.test(line))).toEqual(
+    [],
+  );
 });

@@ -6,13 +6,13 @@ import {
   countEntriesByMood,
   countEntriesByMoodAndTag,
   countSealedLettersByDate,
-  filterDatesWithEntries,
   findFirstEntryDate,
+  listAnniversaryDates,
   listDayMoods,
   listSealedLettersOnDate,
 } from "@/database/calendarQueries";
 import { listEntryItemsOnDate } from "@/database/timelineQueries";
-import { addToDate, getDateDifference, getDateRange, type LocalDate } from "@/domain/dates";
+import { addToDate, getDateRange, type LocalDate } from "@/domain/dates";
 import type { DayMood, Entry } from "@/domain/entry";
 import type { LetterSummary } from "@/domain/letter";
 import type { MoodKey } from "@/domain/moods";
@@ -118,13 +118,8 @@ export function getLettersOpeningOn(
 export function getEntriesOnThisDay(context: ServiceContext): Promise<Entry[]> {
   const { today } = getCurrentTime(context);
   return context.database.read(async (sql) => {
-    const firstDate = (await findFirstEntryDate(sql)) ?? today;
-    const yearCount = Math.max(0, getDateDifference(firstDate, today, "year"));
-    // On 29 February, a year without that day contributes 28 February.
-    const dates = range(yearCount).map((yearIndex) => addToDate(today, -1 - yearIndex, "year"));
-
     const entries: Entry[] = [];
-    for (const date of await filterDatesWithEntries(sql, dates, MAX_EARLIER_YEAR_COUNT)) {
+    for (const date of await listAnniversaryDates(sql, today, MAX_EARLIER_YEAR_COUNT)) {
       const items = await listEntryItemsOnDate(sql, date, { cursor: null, limit: 1 });
       entries.push(...items.map((item) => item.entry));
     }
