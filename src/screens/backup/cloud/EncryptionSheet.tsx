@@ -119,7 +119,7 @@ export function EncryptionSheet({ state, labels, storedKey, onResult }: Encrypti
           <AppText variant="caption" color="textSecondary">
             {storedKey
               ? "This is the key you already use."
-              : "This key is new. Backups made with an earlier key still need that one."}
+              : "Had a key before? Keep that one too, for the backups made with it."}
           </AppText>
         </>
       ),

@@ -17,8 +17,8 @@ import { formatTargetStatus } from "./targetLabels";
 import type { TargetFlow } from "./useTargetFlow";
 
 const ENCRYPTION_ROWS = {
-  encrypted: { icon: "lock-closed-outline", status: "On · View your recovery key" },
-  plain: { icon: "lock-open-outline", status: "Off · Others may be able to read them" },
+  encrypted: { icon: "lock-closed-outline", status: "On · View recovery key" },
+  plain: { icon: "lock-open-outline", status: "Off · Backups can be read" },
   undecided: {
     icon: "lock-closed-outline",
     status: "Choose this to start backing up",

@@ -1,5 +1,5 @@
 import { useRef, useState } from "react";
-import { Keyboard, StyleSheet, View, type TextInput } from "react-native";
+import { Keyboard, type TextInput } from "react-native";
 
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
@@ -17,7 +17,6 @@ import {
   testWebDavConnection,
   type Connection,
 } from "@/services/cloud/connectTarget";
-import { SPACING } from "@/theme/tokens";
 
 interface WebDavSheetProps {
   visible: boolean;
@@ -67,9 +66,9 @@ export function WebDavSheet({ visible, state, onClose, onConnected }: WebDavShee
 
   const disconnection = useAction(async () => {
     const isConfirmed = await confirm({
-      title: "Disconnect this server?",
-      message: "Its password is removed from this phone. The backups on the server stay.",
-      confirmLabel: "Disconnect",
+      title: "Remove this server?",
+      message: "This phone forgets its address and password. The backups on the server stay.",
+      confirmLabel: "Remove",
       isDestructive: true,
     });
     if (!isConfirmed) return;
@@ -90,13 +89,11 @@ export function WebDavSheet({ visible, state, onClose, onConnected }: WebDavShee
   }
 
   const footer = (
-    <View style={styles.footer}>
-      <Button
-        label="Test connection"
-        isBusy={connectionTest.isRunning}
-        onPress={connectionTest.run}
-      />
-    </View>
+    <Button
+      label="Test connection"
+      isBusy={connectionTest.isRunning}
+      onPress={connectionTest.run}
+    />
   );
 
   return (
@@ -136,7 +133,7 @@ export function WebDavSheet({ visible, state, onClose, onConnected }: WebDavShee
       />
       {webdavUrl !== null && (
         <Button
-          label="Disconnect server"
+          label="Remove server"
           variant="plain"
           disabled={connectionTest.isRunning}
           onPress={disconnection.run}
@@ -145,7 +142,3 @@ export function WebDavSheet({ visible, state, onClose, onConnected }: WebDavShee
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { paddingTop: SPACING.xs },
-});

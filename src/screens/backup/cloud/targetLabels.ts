@@ -16,20 +16,20 @@ const LABELS: Record<CloudDrive["provider"] | "webdav", TargetLabels> = {
   icloud: {
     destination: "iCloud Drive",
     readers: "Apple, and anyone who can sign in to your iCloud,",
-    description: "Back up daily to your iCloud Drive",
+    description: "Back up to iCloud Drive",
     // The app copies into the iCloud container. iOS uploads the copy later, and does not say when.
     lastBackup: "Handed to iCloud",
   },
   directory: {
     destination: "your cloud drive",
     readers: "Your storage provider, and any person or app that can open the folder,",
-    description: "Back up daily to a folder you choose",
+    description: "Back up to a folder you choose",
     lastBackup: "Last backup",
   },
   webdav: {
     destination: "your WebDAV server",
     readers: "Whoever runs the server, and anyone with its password,",
-    description: "Nextcloud, a NAS or any WebDAV service",
+    description: "Nextcloud, a NAS and more",
     lastBackup: "Last backup",
   },
 };
