@@ -239,6 +239,16 @@ describe("after the background", () => {
     expect(await getSettings(app)).toMatchObject({ reminderTime: "07:30" });
   });
 
+  test("keeps the text of an open form", async () => {
+    const app = await launchUnlocked("/compose");
+    await typeText("Title", "Unfinished");
+
+    await leaveAndReturn(app, "2027-01-11T13:00:00");
+    await unlockApp(app);
+
+    expect(screen.getByLabelText("Title")).toHaveDisplayValue("Unfinished");
+  });
+
   test("dismisses the keyboard when it locks", async () => {
     const app = await launchUnlocked();
     const dismiss = jest.spyOn(Keyboard, "dismiss");

@@ -92,6 +92,15 @@ test("completes a pending purchase when the store approves it", async () => {
   expect(screen.getByText("You're a member")).toBeOnTheScreen();
 });
 
+test("stops waiting for approval when a restore finds no purchase", async () => {
+  await renderMembership({ mode: "pending" });
+  await press(/^Subscribe/);
+
+  await press("Restore purchases");
+
+  expect(screen.getByText("You're on the free plan")).toBeOnTheScreen();
+});
+
 test("shows a loading state until a slow store sends its prices", async () => {
   await renderMembership({ mode: "slow" });
   expect(screen.getByRole("progressbar", { name: "Getting prices…" })).toBeOnTheScreen();

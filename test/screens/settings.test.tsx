@@ -1,11 +1,11 @@
-import { screen } from "expo-router/testing-library";
+import { act, screen } from "expo-router/testing-library";
 
 import { saveEntry } from "@/services/entries/saveEntry";
 import { updateSettings } from "@/services/settings/settings";
 import { COLORS } from "@/theme/tokens";
 
 import { buildEntryInput, createSealedLetter } from "../support/builders";
-import { advanceTimers, press, renderApp, setAppState, typeText } from "../support/renderApp";
+import { advanceTimers, press, renderApp, setAppState, typeText, waitForPathname } from "../support/renderApp";
 import { createTestDevice, launchServices, type TestDevice } from "../support/testDevice";
 
 function listDeliveryTimes({ notifications }: TestDevice): Date[] {
@@ -21,7 +21,7 @@ function renderSettings(permission: TestDevice["notifications"]["state"]["permis
 describe("unlock notifications", () => {
   test("cancels them when turned off and schedules them when turned on", async () => {
     const app = await renderSettings("granted");
-    await createSealedLetter(app, { unlockDate: "2027-02-01" });
+    await act(() => createSealedLetter(app, { unlockDate: "2027-02-01" }));
 
     await press("Unlock notifications", "switch");
     expect(listDeliveryTimes(app)).toEqual([]);
@@ -50,7 +50,7 @@ describe("unlock notifications", () => {
 
   test("schedules existing letters once the permission is requested and granted", async () => {
     const app = await renderSettings("requestable");
-    await createSealedLetter(app, { unlockDate: "2027-02-01" });
+    await act(() => createSealedLetter(app, { unlockDate: "2027-02-01" }));
 
     await press("Allow notifications");
 
@@ -99,7 +99,7 @@ describe("daily reminder", () => {
     const app = await renderSettings("granted");
     await press("Daily reminder", "switch");
 
-    await saveEntry(app, buildEntryInput({ date: "2027-01-11" }));
+    await act(() => saveEntry(app, buildEntryInput({ date: "2027-01-11" })));
     await advanceTimers();
 
     expect(listDeliveryTimes(app)[0]).toEqual(new Date("2027-01-12T20:00:00"));
@@ -142,4 +142,12 @@ test("opens the Privacy page", async () => {
   await press("Privacy");
 
   expect(await screen.findByText("No analytics, no server")).toBeOnTheScreen();
+});
+
+test("opens the Daylio import", async () => {
+  await renderSettings("granted");
+
+  await press("Import from Daylio");
+
+  await waitForPathname("/import");
 });

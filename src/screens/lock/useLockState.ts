@@ -20,7 +20,11 @@ export function useLockState(isEnabled: boolean): LockState {
   const [hasBeenUnlocked, setHasBeenUnlocked] = useState(!isEnabled);
   const backgroundStart = useRef<ClockReading | null>(null);
 
-  if (isLocked && !isEnabled) setIsLocked(false);
+  // The prompt that turns the lock off can itself outlast the timeout.
+  if (isLocked && !isEnabled) {
+    setIsLocked(false);
+    setHasBeenUnlocked(true);
+  }
 
   function readClocks(): ClockReading {
     return { wallTimeMs: clock.now().getTime(), monotonicTimeMs: getMonotonicTimeMs() };

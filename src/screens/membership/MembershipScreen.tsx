@@ -64,6 +64,8 @@ function Membership({ isAboveCompose }: { isAboveCompose: boolean }) {
               ? "Waiting for the store…"
               : `Subscribe for ${displayPrice} / ${formatPeriod(period)}`
           }
+          // A declined Ask to Buy request is never reported, so the button stays available.
+          variant={isPurchasePending ? "secondary" : "primary"}
           isBusy={purchase.isRunning}
           disabled={restore.isRunning}
           onPress={() => purchase.run(id)}

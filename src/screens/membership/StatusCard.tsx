@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
@@ -7,6 +7,9 @@ import type { MembershipStatus } from "@/domain/entitlement";
 import { SPACING, type ColorToken } from "@/theme/tokens";
 
 import { MediaEnvelope } from "./MediaEnvelope";
+
+/** In a shorter window, the illustration would push the plans off the first screen. */
+const MIN_ILLUSTRATED_HEIGHT = 720;
 
 interface StatusText {
   overline: string;
@@ -22,8 +25,9 @@ const PENDING_TEXT: StatusText = {
   message: "Your membership starts by itself once the purchase goes through.",
 };
 
+/** Uses no-break spaces, so the date stays on one line. */
 function formatDay(instant: Instant): string {
-  return formatDate(toLocalDate(instant), "long");
+  return formatDate(toLocalDate(instant), "long").replace(/ /g, "\u00a0");
 }
 
 function getStatusText(status: MembershipStatus, isPurchasePending: boolean): StatusText {
@@ -66,7 +70,7 @@ function getStatusText(status: MembershipStatus, isPurchasePending: boolean): St
     overline: "You're on the free plan",
     color: "textSecondary",
     title: "Send more than words",
-    message: "Let your future self hear and see today.",
+    message: "Let future you hear and see today.",
   };
 }
 
@@ -77,10 +81,11 @@ interface StatusCardProps {
 
 export function StatusCard({ status, isPurchasePending }: StatusCardProps) {
   const { overline, color, title, message } = getStatusText(status, isPurchasePending);
+  const hasRoomForIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
 
   return (
     <Card style={styles.card}>
-      <MediaEnvelope />
+      {hasRoomForIllustration && <MediaEnvelope />}
       <View aria-live="polite" style={styles.text}>
         <AppText variant="overline" color={color} align="center">
           {overline}

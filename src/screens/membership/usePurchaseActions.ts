@@ -6,7 +6,7 @@ import { useAction } from "@/hooks/useAction";
 import { useServiceContext } from "@/hooks/useServiceContext";
 import { useAdapters } from "@/platform/AdaptersContext";
 import { purchaseMembership, restorePurchases } from "@/services/membership/membership";
-import { recordStoreAnswer } from "@/state/billingStatus";
+import { recordStoreAnswer, resetBillingStatus } from "@/state/billingStatus";
 
 const RESTORE_MESSAGES = {
   subscribed: "Your membership is restored.",
@@ -36,8 +36,11 @@ export function usePurchaseActions() {
   const restore = useAction(async () => {
     setPurchaseErrorMessage(null);
     const result = await restorePurchases(context);
+    if (result.status === "cancelled") return;
+    // A restore is a full sync, so it also clears a request that was declined.
+    resetBillingStatus();
     recordStoreAnswer(result);
-    if (result.status !== "cancelled") showToast(RESTORE_MESSAGES[result.status]);
+    showToast(RESTORE_MESSAGES[result.status]);
   });
 
   return { purchase, restore, purchaseErrorMessage };

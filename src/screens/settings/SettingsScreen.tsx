@@ -9,6 +9,7 @@ import { ScreenHeader } from "@/components/ScreenHeader";
 import { SectionLabel } from "@/components/SectionLabel";
 import { SettingsRow } from "@/components/SettingsRow";
 import { DeleteAllDataRow } from "@/screens/backup/DeleteAllDataRow";
+import { ReadableExportRow } from "@/screens/export/ReadableExportRow";
 import { SPACING } from "@/theme/tokens";
 
 import { AppearanceControl } from "./AppearanceControl";
@@ -37,6 +38,13 @@ export function SettingsScreen() {
 
       <SectionLabel>Your data</SectionLabel>
       <RowGroup>
+        <SettingsRow
+          icon="download-outline"
+          title="Import from Daylio"
+          status="Add check-ins from a CSV file"
+          onPress={() => router.push("/import")}
+        />
+        <ReadableExportRow />
         <DeleteAllDataRow />
       </RowGroup>
 
