@@ -5,7 +5,14 @@ import { updateSettings } from "@/services/settings/settings";
 import { COLORS } from "@/theme/tokens";
 
 import { buildEntryInput, createSealedLetter } from "../support/builders";
-import { advanceTimers, press, renderApp, setAppState, typeText, waitForPathname } from "../support/renderApp";
+import {
+  advanceTimers,
+  press,
+  renderApp,
+  setAppState,
+  typeText,
+  waitForPathname,
+} from "../support/renderApp";
 import { createTestDevice, launchServices, type TestDevice } from "../support/testDevice";
 
 function listDeliveryTimes({ notifications }: TestDevice): Date[] {

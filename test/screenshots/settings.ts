@@ -20,6 +20,14 @@ export const settingsScenes: Scene[] = [
       await page.getByRole("button", { name: "Reminder time" }).click();
     },
   },
+  {
+    name: "settings-data",
+    hasSampleData: false,
+    async prepare({ goto, page }) {
+      await goto("/settings");
+      await page.getByText(/^Dear Later \d/).scrollIntoViewIfNeeded();
+    },
+  },
   { name: "privacy", hasSampleData: false, prepare: ({ goto }) => goto("/privacy") },
   {
     name: "app-lock",
