@@ -1,4 +1,5 @@
 import type { AttachmentFile } from "./attachment";
+import { getExtension } from "./fileNames";
 import { formatByteSize } from "./text";
 
 /** Formats as "2:05", or "1:02:05" from one hour. */
@@ -17,8 +18,11 @@ export function getAttachmentTitle(file: AttachmentFile, files: AttachmentFile[]
   return recordings.length > 1 ? `Voice note ${recordings.indexOf(file) + 1}` : "Voice note";
 }
 
-/** Formats as "0:12 · 4.2 MB", without the duration when there is none. */
-export function formatAttachmentDetails({ durationSec, sizeBytes }: AttachmentFile): string {
-  const size = formatByteSize(sizeBytes);
-  return durationSec === null ? size : `${formatDuration(durationSec)} · ${size}`;
+/** Formats as "0:12 · 4.2 MB", or as "PDF · 4.2 MB" when there is no duration. */
+export function formatAttachmentDetails(file: AttachmentFile): string {
+  const prefix =
+    file.durationSec === null
+      ? getExtension(file.fileName)?.toUpperCase()
+      : formatDuration(file.durationSec);
+  return [prefix, formatByteSize(file.sizeBytes)].filter(Boolean).join(" · ");
 }

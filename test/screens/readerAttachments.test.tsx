@@ -191,6 +191,13 @@ describe("video", () => {
   });
 });
 
+test("shows a file's name, type and size", async () => {
+  await renderReader(["file"]);
+
+  expect(screen.getByText("Lease.pdf")).toBeOnTheScreen();
+  expect(screen.getByText("PDF · 3 bytes")).toBeOnTheScreen();
+});
+
 test("a lapsed member shares every type under its original name", async () => {
   const app = await renderReader(["photo", "audio", "video", "file"]);
 

@@ -5,7 +5,7 @@ import { Icon, type IconName } from "@/components/Icon";
 import { PressableScale } from "@/components/PressableScale";
 import type { PressHandler } from "@/components/usePressGuard";
 import { useTheme } from "@/theme/ThemeProvider";
-import { RADII, SPACING } from "@/theme/tokens";
+import { RADII } from "@/theme/tokens";
 
 interface AddTileProps {
   icon: IconName;
@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.field,
     borderWidth: 1,
   },
-  lock: { position: "absolute", top: SPACING.sm, right: SPACING.sm },
+  lock: { position: "absolute", top: 6, right: 6 },
 });

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Icon } from "@/components/Icon";
 import { PressableScale } from "@/components/PressableScale";
 import type { AttachmentFile } from "@/domain/attachment";
 import { useTheme } from "@/theme/ThemeProvider";
-import { RADII, SPACING } from "@/theme/tokens";
+import { COMPACT_WIDTH, RADII, SPACING } from "@/theme/tokens";
 
 import { Photo } from "./Photo";
 import { PhotoViewer } from "./PhotoViewer";
@@ -17,16 +17,18 @@ interface EditablePhotosProps {
   addButton?: ReactNode;
 }
 
-/** A form's photos, four to a row, each with a remove button. */
+/** A form's photos, each with a remove button. */
 export function EditablePhotos({ photos, onRemove, addButton }: EditablePhotosProps) {
   const { colors, shadows } = useTheme();
   const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
+  // In four columns of a narrow window, the remove button would cover the photo's centre.
+  const cellStyle = [styles.cell, useWindowDimensions().width < COMPACT_WIDTH && styles.wideCell];
   if (photos.length === 0 && !addButton) return null;
 
   return (
     <View style={styles.grid}>
       {photos.map((photo, index) => (
-        <View key={photo.id} style={styles.cell}>
+        <View key={photo.id} style={cellStyle}>
           <PressableScale
             role="button"
             label={`View photo ${index + 1} of ${photos.length}`}
@@ -52,7 +54,7 @@ export function EditablePhotos({ photos, onRemove, addButton }: EditablePhotosPr
           </PressableScale>
         </View>
       ))}
-      {addButton ? <View style={styles.cell}>{addButton}</View> : null}
+      {addButton ? <View style={cellStyle}>{addButton}</View> : null}
       <PhotoViewer photos={photos} photoId={openPhotoId} onClose={() => setOpenPhotoId(null)} />
     </View>
   );
@@ -61,6 +63,7 @@ export function EditablePhotos({ photos, onRemove, addButton }: EditablePhotosPr
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -SPACING.xs },
   cell: { width: "25%", aspectRatio: 1, padding: SPACING.xs },
+  wideCell: { width: "33.33%" },
   thumbnail: { flex: 1, borderRadius: RADII.field, overflow: "hidden" },
   removeButton: { position: "absolute", top: -6, right: -6, alignItems: "flex-end", padding: 6 },
   removeBadge: {
