@@ -6,6 +6,7 @@ import { getErrorMessage } from "@/domain/errors";
 import { useQuery } from "@/hooks/useQuery";
 import { getJournalSize } from "@/services/backup/journalSize";
 
+import { CloudBackupSection } from "./cloud/CloudBackupSection";
 import { JournalSummaryCard } from "./JournalSummaryCard";
 import { LocalBackupSection } from "./LocalBackupSection";
 
@@ -24,7 +25,14 @@ export function BackupScreen() {
           action={{ label: "Try again", onPress: retry }}
         />
       )}
-      {size || error ? <LocalBackupSection isJournalEmpty={isEmpty} /> : <LoadingState />}
+      {size || error ? (
+        <>
+          <LocalBackupSection isJournalEmpty={isEmpty} />
+          <CloudBackupSection />
+        </>
+      ) : (
+        <LoadingState />
+      )}
     </Screen>
   );
 }

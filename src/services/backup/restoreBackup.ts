@@ -1,3 +1,5 @@
+import { normalizeRecoveryKey } from "@/domain/backup/recoveryKey";
+import { SECRET_KEYS } from "@/domain/backup/secretKeys";
 import { getErrorCode } from "@/domain/errors";
 import type { ProgressOptions } from "@/domain/progress";
 
@@ -20,10 +22,14 @@ async function prepareWithKeyPrompt(
   archiveUri: string,
   prompts: RestorePrompts,
   recoveryKey?: string,
-): Promise<PreparedRestore | null> {
+): Promise<(PreparedRestore & { typedKey: string | undefined }) | null> {
   try {
     const options = { ...operation.startStep("validating"), recoveryKey };
-    return await prepareRestore(context, archiveUri, { ...options, shouldRemoveArchive: true });
+    const restore = await prepareRestore(context, archiveUri, {
+      ...options,
+      shouldRemoveArchive: true,
+    });
+    return { ...restore, typedKey: recoveryKey };
   } catch (error) {
     const code = getErrorCode(error);
     if (code !== "BACKUP_KEY_REQUIRED" && code !== "BACKUP_KEY_WRONG") throw error;
@@ -31,6 +37,12 @@ async function prepareWithKeyPrompt(
     if (typedKey === null) return null;
     return prepareWithKeyPrompt(context, operation, archiveUri, prompts, typedKey);
   }
+}
+
+/** A new phone then encrypts with the key that the user has already saved. */
+async function storeKeyIfAbsent({ secureStore }: ServiceContext, typedKey: string): Promise<void> {
+  if ((await secureStore.get(SECRET_KEYS.recoveryKey)) !== null) return;
+  await secureStore.set(SECRET_KEYS.recoveryKey, normalizeRecoveryKey(typedKey));
 }
 
 /** Fetches, validates, confirms and commits a backup. Returns false if the user declines. */
@@ -46,9 +58,10 @@ export async function restoreBackup(
   if (!restore) return false;
 
   try {
-    const isConfirmed = await operation.waitForUser(() => prompts.confirmRestore(restore));
-    if (isConfirmed) await restore.commit(operation.startStep("restoring"));
-    return isConfirmed;
+    if (!(await operation.waitForUser(() => prompts.confirmRestore(restore)))) return false;
+    await restore.commit(operation.startStep("restoring"));
+    if (restore.typedKey) await storeKeyIfAbsent(context, restore.typedKey).catch(console.error);
+    return true;
   } finally {
     await restore.discard();
   }
