@@ -1,4 +1,4 @@
-import { parseActivities, parseDate, parseNote, parseTime } from "./cells";
+import { inferDateOrder, parseActivities, parseDate, parseNote, parseTime } from "./cells";
 
 test.each([
   ["2020-05-30", "2020-05-30"],
@@ -11,7 +11,16 @@ test.each([
   ["0020-05-30", null],
   ["43981", null],
 ])("parseDate reads %j as %j", (cell, expected) => {
-  expect(parseDate(cell)).toBe(expected);
+  expect(parseDate(cell, null)).toBe(expected);
+});
+
+test.each([
+  [["01/02/2020", "30/05/2020"], "dayFirst"],
+  [["1/2/2020", "5/30/2020"], "monthFirst"],
+  [["01/02/2020", "03/04/2020"], null],
+  [["30/05/2020", "05/30/2020"], null],
+])("inferDateOrder reads %j as %j", (cells, expected) => {
+  expect(inferDateOrder(cells)).toBe(expected);
 });
 
 test.each([

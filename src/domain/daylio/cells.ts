@@ -6,6 +6,7 @@ import { getPlainText } from "../richText";
 const MIDNIGHT_SUFFIX = /[ T]0?0:00(:00)?$/;
 const YEAR_FIRST_DATE = /^([12]\d{3})[-/.](\d\d?)[-/.](\d\d?)$/;
 const DOTTED_DATE = /^(\d\d?)\. ?(\d\d?)\. ?([12]\d{3})$/;
+const SLASHED_DATE = /^(\d\d?)\/(\d\d?)\/([12]\d{3})$/;
 
 const CLOCK_TIME = /^(\D*)(\d\d?):([0-5]\d)(?::[0-5]\d)?(\D*)$/;
 const HOUR_OFFSET_BY_PERIOD = new Map([
@@ -22,13 +23,26 @@ function padNumber(value: string | number): string {
   return String(value).padStart(2, "0");
 }
 
-/** Returns null for an invalid date, and for one such as 01/02/2024 whose order is ambiguous. */
-export function parseDate(cell: string): LocalDate | null {
-  const yearFirstText = cell.replace(MIDNIGHT_SUFFIX, "").replace(DOTTED_DATE, "$3-$2-$1");
-  const [, year, month, day] = YEAR_FIRST_DATE.exec(yearFirstText) ?? [];
+/** The order of a date such as 01/02/2024. */
+export type DateOrder = "dayFirst" | "monthFirst";
+
+/** Returns null for an invalid date, and for a date such as 01/02/2024 when `order` is null. */
+export function parseDate(cell: string, order: DateOrder | null): LocalDate | null {
+  let text = cell.replace(MIDNIGHT_SUFFIX, "").replace(DOTTED_DATE, "$3-$2-$1");
+  if (order) text = text.replace(SLASHED_DATE, order === "dayFirst" ? "$3-$2-$1" : "$3-$1-$2");
+  const [, year, month, day] = YEAR_FIRST_DATE.exec(text) ?? [];
   if (!year || !month || !day) return null;
   const date = `${year}-${padNumber(month)}-${padNumber(day)}`;
   return localDateSchema.safeParse(date).success ? date : null;
+}
+
+/** Returns the order that a day above 12 proves, or null if `cells` prove neither or both. */
+export function inferDateOrder(cells: string[]): DateOrder | null {
+  const isProven = (order: DateOrder, otherOrder: DateOrder) =>
+    cells.some((cell) => parseDate(cell, order) && !parseDate(cell, otherOrder));
+  const isDayFirst = isProven("dayFirst", "monthFirst");
+  if (isDayFirst === isProven("monthFirst", "dayFirst")) return null;
+  return isDayFirst ? "dayFirst" : "monthFirst";
 }
 
 /** Reads "08:13", "10:00 pm" and "1:49 P.M.", with optional seconds. Returns null otherwise. */

@@ -8,7 +8,7 @@ import { getTagKey, type EntryRecord } from "../entry";
 import { MAX_NOTE_LENGTH, MAX_TAG_NAME_LENGTH } from "../limits";
 import type { MoodKey } from "../moods";
 import { formatCount } from "../text";
-import { parseActivities, parseDate, parseNote, parseTime } from "./cells";
+import { inferDateOrder, parseActivities, parseDate, parseNote, parseTime } from "./cells";
 import type { CsvRecord, LineRange } from "./csvRecords";
 import { createEntryIdGenerator } from "./entryId";
 import type { DaylioColumn, DaylioHeader } from "./header";
@@ -45,8 +45,18 @@ function describeLongNote(length: number): string {
   return `The note has ${formatCount(length, "character")}. A check-in holds ${MAX_NOTE_LENGTH.toLocaleString("en-US")}.`;
 }
 
-/** Returns the function that converts or rejects each record of one file, in file order. */
-export function createRowParser({ columnNames }: DaylioHeader, today: LocalDate) {
+/**
+ * Returns the function that converts or rejects each record of one file, in file order.
+ * `sampleRecords` settle the order of dates that a spreadsheet has rewritten.
+ */
+export function createRowParser(
+  { columnNames }: DaylioHeader,
+  sampleRecords: CsvRecord[],
+  today: LocalDate,
+) {
+  const readCell = (cells: string[], column: DaylioColumn) =>
+    cells[columnNames.indexOf(column)]?.trim() ?? "";
+  const dateOrder = inferDateOrder(sampleRecords.map(({ cells }) => readCell(cells, "full_date")));
   const generateEntryId = createEntryIdGenerator();
   const columnCount = findLastIndex(columnNames, (name) => name !== "") + 1;
   // Few distinct names fill a whole file, and Unicode normalisation is slow on Hermes.
@@ -57,7 +67,7 @@ export function createRowParser({ columnNames }: DaylioHeader, today: LocalDate)
   });
 
   return ({ cells, firstLine, lastLine, hasQuoteError }: CsvRecord): DaylioRow | SkippedRow => {
-    const getCell = (column: DaylioColumn) => cells[columnNames.indexOf(column)]?.trim() ?? "";
+    const getCell = (column: DaylioColumn) => readCell(cells, column);
     const skipRow = (reason: string): SkippedRow => ({ firstLine, lastLine, reason });
 
     if (hasQuoteError) return skipRow("A quotation mark is out of place or never closed.");
@@ -65,7 +75,7 @@ export function createRowParser({ columnNames }: DaylioHeader, today: LocalDate)
       return skipRow("There are more values than columns. A note may be missing its quotes.");
     }
 
-    const date = parseDate(getCell("full_date"));
+    const date = parseDate(getCell("full_date"), dateOrder);
     if (!date) {
       if (getCell("full_date") === "") return skipRow("The date is missing.");
       return skipRow(
@@ -104,7 +114,8 @@ export function createRowParser({ columnNames }: DaylioHeader, today: LocalDate)
     // Scales are left out of the id, because exports from before 2026 do not have them.
     const moodNameKey = getNameKey(moodName);
     const tagKeys = tags.map((tag) => tag.key).sort();
-    const id = generateEntryId(date, time, JSON.stringify([moodNameKey, tagKeys, writtenText]));
+    const content = JSON.stringify([moodNameKey, tagKeys, writtenText.normalize()]);
+    const id = generateEntryId(date, time, content);
     return { id, date, time, moodName, moodNameKey, tags, note };
   };
 }

@@ -24,8 +24,8 @@ export function StartStep({ errorMessage, onChooseFile }: StartStepProps) {
       <Card>
         <EmptyState
           illustration={<MoodTileRow />}
-          title="Bring your days with you"
-          message="Your Daylio moods, activities and notes become check-ins. Nothing here is replaced."
+          title="Bring your days along"
+          message="Your Daylio moods, activities and notes become check-ins, beside the ones you already have."
         />
       </Card>
       <SectionLabel>How it works</SectionLabel>

@@ -56,7 +56,23 @@ test("keeps identical rows of one file", async () => {
   expect(await importCsv(await launchServices(), buildDaylioCsv([ROW, ROW]))).toBe(2);
 });
 
+test("keeps the text after a NUL character", async () => {
+  const context = await launchServices();
+
+  await importCsv(context, buildDaylioCsv(["2020-05-30,10:00,rad,,,Before\0 after"]));
+
+  expect(await listStoredEntries(context)).toMatchObject([{ note: "Before after" }]);
+});
+
 describe("a second import", () => {
+  test("adds nothing when the accents are decomposed", async () => {
+    const context = await launchServices();
+    const csv = buildDaylioCsv(["2020-05-30,10:00,rad,café,,Éclair"]);
+    await importCsv(context, csv);
+
+    expect(await importCsv(context, csv.normalize("NFD"))).toBe(0);
+  });
+
   test("adds nothing with another mood mapping", async () => {
     const context = await launchServices();
     await importCsv(context, buildDaylioCsv([ROW, ROW]));

@@ -57,6 +57,14 @@ test.each([
   ]);
 });
 
+test("reads a spreadsheet's dates in the order that another row proves", async () => {
+  const csv = buildDaylioCsv(["1/2/2020,10:00,rad,,,", "5/30/2020,10:00,rad,,,"]);
+
+  const { newRows } = await previewCsv(await launchServices(), csv);
+
+  expect(newRows.map((row) => row.date)).toEqual(["2020-01-02", "2020-05-30"]);
+});
+
 test("keeps the title and the scales as lines of the note", async () => {
   const csv =
     "full_date,time,mood,activities,scales,note_title,note\n2020-05-30,18:50,rad,,Sleep: 7,Picnic,Tea<br>Cake";

@@ -13,6 +13,7 @@ import { createCheckpoint } from "../zip/checkpoint";
 const MAX_IMPORT_BYTES = 50_000_000;
 /** Every row stays in memory until the import ends. */
 const MAX_IMPORT_ROW_COUNT = 200_000;
+const DECODE_CHUNK_BYTES = 64 * 1024;
 
 /** Android's file providers disagree on the type of a CSV. */
 const CSV_MIME_TYPES = [
@@ -22,16 +23,32 @@ const CSV_MIME_TYPES = [
   "application/octet-stream",
 ];
 
-function decodeText(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
-  } catch (error) {
-    throw new AppError("IMPORT_NOT_UTF8", "The file is not valid UTF-8", { cause: error });
+/** Expo's TextDecoder is JavaScript, so a whole file in one call would block the UI for seconds. */
+async function decodeText(bytes: Uint8Array, signal: AbortSignal | undefined): Promise<string> {
+  const passCheckpoint = createCheckpoint(signal);
+  const decoder = new TextDecoder("utf-8", { fatal: true });
+  const parts: string[] = [];
+  for (let offset = 0; offset < bytes.length; offset += DECODE_CHUNK_BYTES) {
+    const endOffset = offset + DECODE_CHUNK_BYTES;
+    try {
+      parts.push(
+        decoder.decode(bytes.subarray(offset, endOffset), { stream: endOffset < bytes.length }),
+      );
+    } catch (error) {
+      const message = `The chunk at offset ${offset} is not valid UTF-8`;
+      throw new AppError("IMPORT_NOT_UTF8", message, { cause: error });
+    }
+    await passCheckpoint();
   }
+  return parts.join("");
 }
 
-/** Returns the file's text, with "\n" for every line break. */
-async function readCsvText({ fileSystem }: ServiceContext, uri: string): Promise<string> {
+/** Returns the file's text with "\n" line breaks and without NUL, at which SQLite ends a string. */
+async function readCsvText(
+  { fileSystem }: ServiceContext,
+  uri: string,
+  signal: AbortSignal | undefined,
+): Promise<string> {
   const sizeBytes = (await fileSystem.getFileSize(uri)) ?? 0;
   if (sizeBytes > MAX_IMPORT_BYTES) {
     throw new AppError(
@@ -40,7 +57,8 @@ async function readCsvText({ fileSystem }: ServiceContext, uri: string): Promise
     );
   }
   if (sizeBytes === 0) throw new AppError("IMPORT_FILE_EMPTY", "sizeBytes is 0");
-  return decodeText(await readFileBytes(fileSystem, uri)).replace(/\r\n?/g, "\n");
+  const text = await decodeText(await readFileBytes(fileSystem, uri), signal);
+  return text.replace(/\r\n?/g, "\n").replaceAll("\0", "");
 }
 
 /** Reads the Daylio CSV at `uri` and compares it with the journal. It writes nothing. */
@@ -50,14 +68,20 @@ export async function previewDaylioImport(
   { signal, onProgress }: ProgressOptions = {},
 ): Promise<ImportPreview> {
   const passCheckpoint = createCheckpoint(signal);
-  const text = await readCsvText(context, uri);
+  const text = await readCsvText(context, uri, signal);
   const header = findHeader(text);
-  const parseRow = createRowParser(header, getCurrentTime(context).today);
+  const readBatches = () => readRecordBatches(text, header.delimiter, header.line + 1);
+  const [firstBatch] = readBatches();
+  const parseRow = createRowParser(
+    header,
+    firstBatch?.records ?? [],
+    getCurrentTime(context).today,
+  );
   const newRows: DaylioRow[] = [];
   const skippedRows: SkippedRow[] = [];
   let rowCount = 0;
 
-  for (const { records, endOffset } of readRecordBatches(text, header.delimiter, header.line + 1)) {
+  for (const { records, endOffset } of readBatches()) {
     const rows: DaylioRow[] = [];
     for (const record of records) {
       await passCheckpoint();
