@@ -35,7 +35,8 @@ function IframeEditor({ ref, onLoad, onEvent }: EditorViewProps) {
       title="Letter editor"
       srcDoc={editorPage.html}
       onLoad={installBridge}
-      style={{ width: "100%", height: "100%", border: 0 }}
+      // An iframe is transparent only while its colour scheme equals that of its page.
+      style={{ width: "100%", height: "100%", border: 0, colorScheme: "light" }}
     />
   );
 }

@@ -92,6 +92,7 @@ export function ComposeForm({ source }: { source: EditableSource }) {
     );
   }
 
+  const title = isTypingBody ? undefined : getScreenTitle(source);
   const headerAction = isTypingBody ? (
     <>
       <IconButton icon="chevron-down" label="Hide keyboard" onPress={blurEditor} />
@@ -104,9 +105,7 @@ export function ComposeForm({ source }: { source: EditableSource }) {
   return (
     <Screen
       isScrollable={false}
-      header={
-        <ComposeHeader store={store} title={getScreenTitle(source)} trailing={headerAction} />
-      }
+      header={<ComposeHeader store={store} title={title} trailing={headerAction} />}
       footer={
         <>
           <SaveErrorNotice store={store} />

@@ -13,7 +13,7 @@ function getSaveStatus({ saveError, isDirty, isStored }: DraftState): string {
 
 interface ComposeHeaderProps {
   store: DraftStore;
-  title: string;
+  title: string | undefined;
   trailing: ReactNode;
 }
 
