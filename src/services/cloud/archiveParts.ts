@@ -3,8 +3,8 @@ import { scaleProgress, throwIfCancelled, type ProgressOptions } from "@/domain/
 import type { FileSystem, FileWriter } from "@/platform/fileSystem/types";
 
 import type { ServiceContext } from "../context";
-import { createTemporaryDirectory } from "../storage/temporaryFiles";
 import { waitForDelay } from "./delay";
+import { createTemporaryDirectory } from "../storage/temporaryFiles";
 
 const COPY_CHUNK_BYTES = 2 * 1024 * 1024;
 

@@ -47,6 +47,20 @@ describe("WebDAV", () => {
     });
   });
 
+  test.each([
+    { field: "password", value: "typo", code: "WEBDAV_AUTHENTICATION_FAILED" },
+    { field: "url", value: OTHER_URL, code: "WEBDAV_UNREACHABLE" },
+  ])("a failed test of another $field keeps the working login", async ({ field, value, code }) => {
+    const context = await launchWithTarget("webdav");
+    await expect(
+      testWebDavConnection(context, { ...TEST_WEBDAV_LOGIN, [field]: value }),
+    ).rejects.toMatchObject({ code });
+
+    await backUpNow(context, "webdav");
+
+    expect(await getTargetState(context, "webdav")).toMatchObject({ lastStatus: "ok" });
+  });
+
   test("an empty password keeps the stored one and the backup history", async () => {
     const context = await launchWithTarget("webdav");
     await backUpNow(context, "webdav");
@@ -70,10 +84,16 @@ describe("WebDAV", () => {
 
   test("clears the old password when the host changes, even if the new one is not saved", async () => {
     const context = await launchWithTarget("webdav");
+    const { request } = context.http;
+    jest
+      .spyOn(context.http, "request")
+      .mockImplementation((options) =>
+        request({ ...options, url: options.url.replace(OTHER_URL, TEST_WEBDAV_LOGIN.url) }),
+      );
     jest.spyOn(context.secureStore, "set").mockRejectedValueOnce(new Error("Keychain locked"));
 
     await expect(
-      testWebDavConnection(context, { url: OTHER_URL, username: "me", password: "new" }),
+      testWebDavConnection(context, { ...TEST_WEBDAV_LOGIN, url: OTHER_URL }),
     ).rejects.toThrow("Keychain locked");
 
     expect(await context.secureStore.get(SECRET_KEYS.webdavPassword)).toBeNull();

@@ -73,14 +73,10 @@ export function disconnectCloudDrive(context: ServiceContext): Promise<void> {
   );
 }
 
-/** Stores `input` and returns it normalised. An empty password stands for the stored one. */
-async function saveWebDavLogin(context: ServiceContext, input: WebDavLogin): Promise<WebDavLogin> {
+async function saveWebDavLogin(context: ServiceContext, login: WebDavLogin): Promise<void> {
   const { secureStore } = context;
+  const { url, username, password } = login;
   const stored = await getTargetState(context, "webdav");
-  const [errorCode] = Object.values(validateWebDavLogin(input, stored.webdavUrl));
-  if (errorCode) throw new AppError(errorCode, "The WebDAV login failed validation");
-  const url = normalizeWebDavUrl(input.url);
-  const username = input.username.trim();
 
   // The old password goes before the new address is stored, so that a kill in between cannot
   // leave it to be sent to another host.
@@ -93,21 +89,32 @@ async function saveWebDavLogin(context: ServiceContext, input: WebDavLogin): Pro
       encryption: stored.encryption === "encrypted" ? stored.encryption : null,
     });
   }
-  if (input.password) await secureStore.set(SECRET_KEYS.webdavPassword, input.password);
-  return { url, username, password: await readWebDavPassword(context) };
+  await secureStore.set(SECRET_KEYS.webdavPassword, password);
 }
 
-/** Stores the login and tests it. Success turns the target on; a failure becomes its status. */
+/**
+ * Tests `input`, in which an empty password stands for the stored one. Success stores it and turns
+ * the target on. A failure becomes the target's status, and leaves the stored login as it was.
+ */
 export function testWebDavConnection(
   context: ServiceContext,
   input: WebDavLogin,
 ): Promise<Connection> {
   return runExclusiveOperation(context, async () => {
-    const login = await saveWebDavLogin(context, input);
+    const { webdavUrl } = await getTargetState(context, "webdav");
+    const [errorCode] = Object.values(validateWebDavLogin(input, webdavUrl));
+    if (errorCode) throw new AppError(errorCode, "The WebDAV login failed validation");
+    const login = {
+      url: normalizeWebDavUrl(input.url),
+      username: input.username.trim(),
+      password: input.password || (await readWebDavPassword(context)),
+    };
+
     const versions = await recordFailureOf(context, "webdav", async () => {
       await probeServer(context, login);
       return createWebDavTarget(context, login).list();
     });
+    await saveWebDavLogin(context, login);
     return enableTarget(context, "webdav", versions);
   });
 }

@@ -3,10 +3,10 @@ import { throwIfCancelled, type ProgressOptions } from "@/domain/progress";
 import type { RemoteDirectory } from "@/platform/cloud/types";
 
 import type { ServiceContext } from "../context";
-import { createTemporaryDirectory } from "../storage/temporaryFiles";
 import { downloadVersion } from "./archiveParts";
 import { createCloudTarget, type CloudTarget, type LocalArchive } from "./cloudTarget";
 import { waitForDelay } from "./delay";
+import { createTemporaryDirectory } from "../storage/temporaryFiles";
 
 /** An Android cloud provider may report a new file's size only some time after the copy. */
 const VERIFY_DELAYS_MS = [0, 1_000, 4_000, 10_000];

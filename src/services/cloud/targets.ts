@@ -5,8 +5,8 @@ import { AppError } from "@/domain/errors";
 
 import type { CloudTarget } from "./cloudTarget";
 import { createDriveTarget } from "./driveTarget";
-import { createWebDavTarget } from "./webdav/webDavTarget";
 import type { ServiceContext } from "../context";
+import { createWebDavTarget } from "./webdav/webDavTarget";
 
 export function getTargetState(context: ServiceContext, kind: TargetKind): Promise<TargetState> {
   return context.database.read((sql) => readTargetState(sql, kind));

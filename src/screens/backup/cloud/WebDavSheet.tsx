@@ -125,13 +125,13 @@ export function WebDavSheet({ visible, state, onClose, onConnected }: WebDavShee
         ref={passwordRef}
         label="Password"
         placeholder={isSameOrigin(login.url, webdavUrl) ? "Saved on this phone" : ""}
-        hint="Testing saves these details securely on this phone."
+        hint="Saved securely on this phone once the test passes."
         secureTextEntry
         autoComplete="current-password"
         returnKeyType="go"
         onSubmitEditing={() => connectionTest.run()}
       />
-      {webdavUrl !== null && (
+      {(webdavUrl !== null || state.lastStatus === "failed") && (
         <Button
           label="Remove server"
           variant="plain"
