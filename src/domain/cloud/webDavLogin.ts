@@ -14,7 +14,7 @@ export interface WebDavLogin {
   password: string;
 }
 
-export type WebDavLoginErrors = Partial<Record<keyof WebDavLogin, ErrorCode>>;
+type WebDavLoginErrors = Partial<Record<keyof WebDavLogin, ErrorCode>>;
 
 /** `hostname` is as `URL` normalises it: lower case, with an IPv4 address in dotted decimal. */
 function isPrivateHost(hostname: string): boolean {

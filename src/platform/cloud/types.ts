@@ -46,7 +46,7 @@ export interface RemoteDirectory {
   remove(name: string): Promise<void>;
 }
 
-export interface CloudDriveLocation {
+interface CloudDriveLocation {
   /** Null for iCloud, which has one container per app. */
   directoryUri: string | null;
   isOnDevice: boolean;

@@ -13,7 +13,7 @@ export interface LocalArchive {
 }
 
 /** What differs between WebDAV and a cloud drive. */
-export interface ArchiveStorage {
+interface ArchiveStorage {
   listFiles(options: ProgressOptions): Promise<RemoteFile[]>;
   /** Resolves once the stored size has been verified. */
   writeArchive(archive: LocalArchive, options: ProgressOptions): Promise<void>;

@@ -3,7 +3,7 @@ import type { ServiceContext } from "@/services/context";
 
 import { buildVersionName, createRandomArchive, downloadBytes } from "./archives";
 
-export interface TargetFixture {
+interface TargetFixture {
   context: ServiceContext;
   target: CloudTarget;
   /** Puts a file where the target stores its versions, as another program would. */

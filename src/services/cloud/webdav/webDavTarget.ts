@@ -12,7 +12,7 @@ import { copyRangeToFile, downloadVersion } from "../archiveParts";
 import { createCloudTarget, type CloudTarget, type LocalArchive } from "../cloudTarget";
 import { waitForDelay } from "../delay";
 
-export interface TransferLimits {
+interface TransferLimits {
   /** Hosted services cap the size of a file, so a larger archive is stored in parts. */
   partSizeBytes: number;
   /** The delay before each retry of a part. */
