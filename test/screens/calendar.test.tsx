@@ -12,6 +12,7 @@ import {
   createTestUiAdapters,
   press,
   renderApp,
+  setAppState,
   waitForPathname,
 } from "../support/renderApp";
 import { createTestDevice, launchServices } from "../support/testDevice";
@@ -101,6 +102,17 @@ describe("month view", () => {
     expect(await findButton(new RegExp(`, 28 ${month}`))).toBeOnTheScreen();
   });
 
+  test("advances a selection of today at midnight", async () => {
+    const app = await renderApp({ url: "/calendar" });
+    await press("Previous month");
+    await press("Next month");
+
+    app.clock.advanceDays(1);
+    await setAppState("active");
+
+    expect(await findButton(/^Today, Tuesday, 12 January 2027/)).toBeSelected();
+  });
+
   test("jumps to a month of another decade", async () => {
     await renderWithEntries("/calendar", [{ date: "2009-05-17", mood: "joyful" }]);
 
@@ -174,6 +186,15 @@ describe("year view", () => {
     expect(fills.filter((fill) => fill === MOOD_COLORS.calm)).toHaveLength(2);
   });
 
+  test("shows the previous year after a drag to the right", async () => {
+    await renderApp({ url: "/calendar?unit=year" });
+
+    act(() => fireGestureHandler(getByGestureTestId("yearSwipe"), [{ translationX: 80 }]));
+    await advanceTimers();
+
+    expect(await findButton("March 2026, no check-ins")).toBeOnTheScreen();
+  });
+
   test("opens a tapped month", async () => {
     await renderWithEntries("/calendar?unit=year&date=1936-01-01", [
       { date: "1936-02-29", mood: "hopeful" },
@@ -184,7 +205,7 @@ describe("year view", () => {
     expect(await findButton("Saturday, 29 February 1936, Hopeful, 1 check-in")).toBeOnTheScreen();
   });
 
-  test("explains a year without entries", async () => {
+  test("shows an empty state for a year without entries", async () => {
     await renderApp({ url: "/calendar?unit=year" });
 
     expect(await screen.findByText(/No check-ins in this year/)).toBeOnTheScreen();
@@ -207,7 +228,7 @@ describe("from Home", () => {
     expect(screen.queryByText("On this day")).toBeNull();
   });
 
-  test("the week strip starts a check-in for a missed day", async () => {
+  test("the week strip starts a check-in for a day without an entry", async () => {
     await renderWithEntries("/", [{ date: "2027-01-10" }]);
 
     await press("Friday, 8 January 2027, no check-in");

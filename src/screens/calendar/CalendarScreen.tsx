@@ -6,6 +6,7 @@ import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { SegmentedControl } from "@/components/SegmentedControl";
+import { formatPeriod, getDefaultDate, type PeriodUnit } from "@/domain/calendar";
 import { getDateRange, localDateSchema, type LocalDate } from "@/domain/dates";
 import { formatCount } from "@/domain/text";
 import { useQuery } from "@/hooks/useQuery";
@@ -15,13 +16,16 @@ import { useToday } from "@/state/today";
 import { COMPACT_WIDTH, SPACING } from "@/theme/tokens";
 
 import { MonthView } from "./MonthView";
-import { formatPeriod, getDefaultDate, type PeriodUnit } from "./periods";
 import { YearView } from "./YearView";
 
 const UNIT_OPTIONS = [
   { value: "month", label: "Month" },
   { value: "year", label: "Year" },
 ] as const;
+
+function formatEntryCount(entryCount: number): string {
+  return entryCount === 0 ? "No check-ins" : formatCount(entryCount, "check-in");
+}
 
 /** The `date` parameter is the selected day, and `unit` is the view, so other screens can link. */
 export function CalendarScreen() {
@@ -37,8 +41,18 @@ export function CalendarScreen() {
 
   const isCurrentPeriod = start === getDateRange(today, unit).start;
   const periodText = isCurrentPeriod && !isCompact ? ` this ${unit}` : "";
-  const selectDate = (selectedDate: LocalDate) => router.setParams({ date: selectedDate });
+  const countText = entryCount !== undefined && formatEntryCount(entryCount);
   const viewProps = { date, today, onSelectDate: selectDate };
+
+  function selectDate(selectedDate: LocalDate): void {
+    // Today is the absence of the parameter, so that its selection advances at midnight.
+    router.setParams({ date: selectedDate === today ? undefined : selectedDate });
+  }
+
+  function openMonth(month: LocalDate): void {
+    selectDate(getDefaultDate(month, "month", today));
+    router.setParams({ unit: "month" });
+  }
 
   return (
     <Screen
@@ -46,11 +60,7 @@ export function CalendarScreen() {
       header={
         <ScreenHeader
           leading="menu"
-          overline={
-            entryCount === undefined
-              ? formatPeriod(date, unit)
-              : `${formatCount(entryCount, "check-in")}${periodText}`
-          }
+          overline={countText ? `${countText}${periodText}` : formatPeriod(date, unit)}
           title="Calendar"
           trailing={
             <IconButton
@@ -79,12 +89,7 @@ export function CalendarScreen() {
       {unit === "month" ? (
         <MonthView {...viewProps} />
       ) : (
-        <YearView
-          {...viewProps}
-          onOpenMonth={(month) =>
-            router.setParams({ unit: "month", date: getDefaultDate(month, "month", today) })
-          }
-        />
+        <YearView {...viewProps} onOpenMonth={openMonth} />
       )}
     </Screen>
   );

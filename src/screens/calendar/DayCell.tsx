@@ -78,7 +78,7 @@ export function DayCell({ date: cell }: { date?: DateData }) {
 }
 
 const styles = StyleSheet.create({
-  target: { alignSelf: "stretch", minWidth: 0, padding: 2 },
+  target: { alignSelf: "stretch", padding: 2 },
   tile: {
     minHeight: 50,
     alignItems: "center",

@@ -1,64 +1,51 @@
 import range from "lodash/range";
 import { StyleSheet, View } from "react-native";
 import { Calendar } from "react-native-calendars";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { AppText } from "@/components/AppText";
-import { Card } from "@/components/Card";
+import { DAYS_PER_WEEK } from "@/domain/calendar";
 import { addToDate, formatDate, getDateRange, getWeekdayIndex } from "@/domain/dates";
 import { useAdapters } from "@/platform/AdaptersContext";
 import { SPACING } from "@/theme/tokens";
 
 import { DayCell, DayCellContext, type DayCellData } from "./DayCell";
 import { PeriodNavigator } from "./PeriodNavigator";
-import { DAYS_PER_WEEK, getDefaultDate } from "./periods";
+import { PeriodSwipe } from "./PeriodSwipe";
+import { WeekCard } from "../journal/WeekCard";
+import { WeekColumns } from "../journal/WeekColumns";
 
 const CALENDAR_THEME = { calendarBackground: "transparent", weekVerticalMargin: 0 };
-const SWIPE_ACTIVATION_DISTANCE = 16;
-const MIN_SWIPE_DISTANCE = 40;
 
 /** Replaces the library's header, which has no button roles and no month picker. */
 const EmptyHeader = () => null;
 
 export function MonthGrid(props: DayCellData) {
-  const { date, today, onSelectDate } = props;
+  const { date } = props;
   const { firstWeekdayIndex } = useAdapters().system.getLocaleSettings();
   const weekStart = addToDate(date, firstWeekdayIndex - getWeekdayIndex(date), "day");
 
-  // The library's `enableSwipeMonths` also captures vertical drags, which blocks the list's scroll.
-  const swipe = Gesture.Pan()
-    .withTestId("monthSwipe")
-    .runOnJS(true)
-    .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
-    .failOffsetY([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
-    .onEnd(({ translationX }, isCompleted) => {
-      if (!isCompleted || Math.abs(translationX) < MIN_SWIPE_DISTANCE) return;
-      const adjacentMonth = addToDate(date, -Math.sign(translationX), "month");
-      onSelectDate(getDefaultDate(adjacentMonth, "month", today));
-    });
-
   return (
-    <Card style={styles.card}>
+    <WeekCard style={styles.card}>
       <View style={styles.navigator}>
-        <PeriodNavigator unit="month" date={date} today={today} onSelectDate={onSelectDate} />
+        <PeriodNavigator {...props} unit="month" />
       </View>
-      <View aria-hidden style={styles.weekdays}>
-        {range(DAYS_PER_WEEK).map((dayIndex) => (
-          <AppText
-            key={dayIndex}
-            variant="captionStrong"
-            color="textSecondary"
-            align="center"
-            maxFontSizeMultiplier={1.3}
-            style={styles.weekday}
-          >
-            {formatDate(addToDate(weekStart, dayIndex, "day"), "shortWeekday").charAt(0)}
-          </AppText>
-        ))}
-      </View>
-      <DayCellContext value={props}>
-        <GestureDetector gesture={swipe} touchAction="pan-y">
-          <View collapsable={false}>
+      <WeekColumns>
+        <View aria-hidden style={styles.weekdays}>
+          {range(DAYS_PER_WEEK).map((dayIndex) => (
+            <AppText
+              key={dayIndex}
+              variant="captionStrong"
+              color="textSecondary"
+              align="center"
+              maxFontSizeMultiplier={1.3}
+              style={styles.weekday}
+            >
+              {formatDate(addToDate(weekStart, dayIndex, "day"), "shortWeekday").charAt(0)}
+            </AppText>
+          ))}
+        </View>
+        <DayCellContext value={props}>
+          <PeriodSwipe {...props} unit="month">
             <Calendar
               initialDate={getDateRange(date, "month").start}
               firstDay={firstWeekdayIndex}
@@ -68,17 +55,17 @@ export function MonthGrid(props: DayCellData) {
               theme={CALENDAR_THEME}
               style={styles.calendar}
             />
-          </View>
-        </GestureDetector>
-      </DayCellContext>
-    </Card>
+          </PeriodSwipe>
+        </DayCellContext>
+      </WeekColumns>
+    </WeekCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xs, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.md },
-  navigator: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
-  weekdays: { flexDirection: "row" },
+  card: { gap: SPACING.sm, paddingVertical: SPACING.md },
+  navigator: { marginHorizontal: -6 },
+  weekdays: { flexDirection: "row", marginBottom: SPACING.xs },
   weekday: { flex: 1 },
   calendar: { paddingLeft: 0, paddingRight: 0 },
 });

@@ -5,6 +5,7 @@ import Svg, { Rect } from "react-native-svg";
 
 import { AppText } from "@/components/AppText";
 import { PressableScale } from "@/components/PressableScale";
+import { DAYS_PER_WEEK } from "@/domain/calendar";
 import {
   addToDate,
   formatDate,
@@ -19,12 +20,11 @@ import type { MoodsByDate } from "@/services/entries/summaries";
 import { useTheme } from "@/theme/ThemeProvider";
 import { MOOD_COLORS, SPACING } from "@/theme/tokens";
 
-import { DAYS_PER_WEEK } from "./periods";
-
 const MAX_WEEK_COUNT = 6;
 /** In viewBox units. */
 const CELL_SIZE = 14;
 const CELL_INSET = 1;
+const FUTURE_DAY_OPACITY = 0.5;
 
 interface MonthThumbnailProps {
   start: LocalDate;
@@ -33,7 +33,7 @@ interface MonthThumbnailProps {
   onPress(): void;
 }
 
-/** A month with each day in its mood's colour. The label gives the same in words. */
+/** A month with each day in its mood's colour. Its label has the day count of each mood. */
 export function MonthThumbnail({ start, today, moodsByDate, onPress }: MonthThumbnailProps) {
   const { colors } = useTheme();
   const { firstWeekdayIndex } = useAdapters().system.getLocaleSettings();
@@ -79,6 +79,7 @@ export function MonthThumbnail({ start, today, moodsByDate, onPress }: MonthThum
                 height={CELL_SIZE - 2 * CELL_INSET}
                 rx={4}
                 fill={mood ? MOOD_COLORS[mood] : colors.fill}
+                fillOpacity={date > today && !mood ? FUTURE_DAY_OPACITY : 1}
                 stroke={date === today ? colors.primary : "none"}
                 strokeWidth={1.5}
               />

@@ -1,9 +1,14 @@
 import { useState } from "react";
 
-import { addToDate, type LocalDate } from "@/domain/dates";
+import {
+  formatPeriod,
+  getAdjacentPeriodDate,
+  getDefaultDate,
+  type PeriodUnit,
+} from "@/domain/calendar";
+import type { LocalDate } from "@/domain/dates";
 
 import { PeriodPickerSheet } from "./PeriodPickerSheet";
-import { formatPeriod, getDefaultDate, type PeriodUnit } from "./periods";
 import { PeriodStepper } from "./PeriodStepper";
 
 export interface DateSelection {
@@ -16,14 +21,13 @@ export interface DateSelection {
 export function PeriodNavigator(props: DateSelection & { unit: PeriodUnit }) {
   const { date, today, unit, onSelectDate } = props;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const selectPeriod = (period: LocalDate) => onSelectDate(getDefaultDate(period, unit, today));
 
   return (
     <>
       <PeriodStepper
         title={formatPeriod(date, unit)}
         stepName={unit}
-        onStep={(direction) => selectPeriod(addToDate(date, direction, unit))}
+        onStep={(direction) => onSelectDate(getAdjacentPeriodDate(date, direction, unit, today))}
         titleAction={{ label: `Jump to a ${unit}`, onPress: () => setIsPickerOpen(true) }}
       />
       {isPickerOpen && (
@@ -31,7 +35,7 @@ export function PeriodNavigator(props: DateSelection & { unit: PeriodUnit }) {
           unit={unit}
           date={date}
           today={today}
-          onConfirm={selectPeriod}
+          onConfirm={(period) => onSelectDate(getDefaultDate(period, unit, today))}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -4,10 +4,10 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { Sheet } from "@/components/overlay/Sheet";
+import { formatPeriod, MONTHS_PER_YEAR, type PeriodUnit } from "@/domain/calendar";
 import { addToDate, formatDate, getDateRange, type LocalDate } from "@/domain/dates";
 import { SPACING } from "@/theme/tokens";
 
-import { formatPeriod, MONTHS_PER_YEAR, type PeriodUnit } from "./periods";
 import { PeriodStepper } from "./PeriodStepper";
 
 /** A page of years has as many cells as a page of months. */

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Card } from "@/components/Card";
 import { QueryView } from "@/components/QueryView";
+import { MONTHS_PER_YEAR } from "@/domain/calendar";
 import { addToDate, getDateRange, type LocalDate } from "@/domain/dates";
 import { useQuery } from "@/hooks/useQuery";
 import type { ServiceContext } from "@/services/context";
@@ -14,7 +15,7 @@ import { SPACING } from "@/theme/tokens";
 import { MonthThumbnail } from "./MonthThumbnail";
 import { MoodTotals } from "./MoodTotals";
 import { PeriodNavigator, type DateSelection } from "./PeriodNavigator";
-import { MONTHS_PER_YEAR } from "./periods";
+import { PeriodSwipe } from "./PeriodSwipe";
 
 interface YearViewProps extends DateSelection {
   onOpenMonth(start: LocalDate): void;
@@ -34,17 +35,19 @@ export function YearView({ onOpenMonth, ...selection }: YearViewProps) {
     >
       <Card style={styles.card}>
         <PeriodNavigator {...selection} unit="year" />
-        <View style={styles.months}>
-          {monthStarts.map((monthStart) => (
-            <MonthThumbnail
-              key={monthStart}
-              start={monthStart}
-              today={selection.today}
-              moodsByDate={query.data?.moodsByDate ?? {}}
-              onPress={() => onOpenMonth(monthStart)}
-            />
-          ))}
-        </View>
+        <PeriodSwipe {...selection} unit="year">
+          <View style={styles.months}>
+            {monthStarts.map((monthStart) => (
+              <MonthThumbnail
+                key={monthStart}
+                start={monthStart}
+                today={selection.today}
+                moodsByDate={query.data?.moodsByDate ?? {}}
+                onPress={() => onOpenMonth(monthStart)}
+              />
+            ))}
+          </View>
+        </PeriodSwipe>
       </Card>
       <QueryView query={query}>{(year) => <MoodTotals year={year} />}</QueryView>
     </ScrollView>
@@ -54,5 +57,5 @@ export function YearView({ onOpenMonth, ...selection }: YearViewProps) {
 const styles = StyleSheet.create({
   content: { gap: SPACING.cardGap, paddingHorizontal: SPACING.screen, paddingTop: SPACING.xs },
   card: { gap: SPACING.sm, padding: SPACING.md },
-  months: { flexDirection: "row", flexWrap: "wrap" },
+  months: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACING.xs },
 });

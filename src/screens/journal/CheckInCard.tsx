@@ -12,6 +12,8 @@ import { useToday } from "@/state/today";
 import { SPACING } from "@/theme/tokens";
 
 import { QueryErrorNotice } from "./QueryErrorNotice";
+import { WeekCard } from "./WeekCard";
+import { WeekColumns } from "./WeekColumns";
 import { WeekStrip } from "./WeekStrip";
 
 function getStatusText(dayMood: DayMood | undefined): { title: string; status: string } {
@@ -45,7 +47,7 @@ export function CheckInCard() {
   }
 
   return (
-    <Card style={styles.card}>
+    <WeekCard style={styles.card}>
       <View>
         <AppText role="heading" variant="bodyStrong">
           {title}
@@ -54,8 +56,10 @@ export function CheckInCard() {
           {status}
         </AppText>
       </View>
-      <WeekStrip week={week} today={today} />
-    </Card>
+      <WeekColumns>
+        <WeekStrip week={week} today={today} />
+      </WeekColumns>
+    </WeekCard>
   );
 }
 

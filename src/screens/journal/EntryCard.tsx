@@ -19,7 +19,7 @@ import { PhotoGallery } from "../attachments/PhotoGallery";
 const MAX_NOTE_LINE_COUNT = 8;
 const MAX_THUMBNAIL_COUNT = 3;
 
-/** The text opens the editor. Photos and the place are siblings of it, so no button is nested. */
+/** The text opens the editor. Photos and the location chip are its siblings, so no button is nested. */
 export function EntryCard({ entry }: { entry: Entry }) {
   const formatTime = useTimeFormatter();
   const location = getEntryLocation(entry);

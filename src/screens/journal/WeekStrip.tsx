@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
@@ -8,9 +8,11 @@ import { PressableScale } from "@/components/PressableScale";
 import { formatDate, type LocalDate } from "@/domain/dates";
 import type { WeekSummary } from "@/services/entries/summaries";
 import { useTheme } from "@/theme/ThemeProvider";
-import { COMPACT_WIDTH, SPACING } from "@/theme/tokens";
+import { SPACING } from "@/theme/tokens";
 
 import { formatDayLabel } from "./dayLabels";
+
+const TILE_SIZE = 39;
 
 interface WeekStripProps {
   week: WeekSummary;
@@ -20,8 +22,6 @@ interface WeekStripProps {
 /** A day with entries opens in the calendar, and a day without starts a check-in. */
 export function WeekStrip({ week, today }: WeekStripProps) {
   const { colors } = useTheme();
-  const tileSize = useWindowDimensions().width < COMPACT_WIDTH ? 33 : 40;
-  const tileStyle = { width: tileSize, height: tileSize, borderRadius: tileSize / 3 };
 
   return (
     <View style={styles.strip}>
@@ -45,9 +45,9 @@ export function WeekStrip({ week, today }: WeekStripProps) {
             style={styles.day}
           >
             {dayMood ? (
-              <MoodTile mood={dayMood.mood} size={tileSize} />
+              <MoodTile mood={dayMood.mood} size={TILE_SIZE} />
             ) : (
-              <View style={[styles.emptyTile, tileStyle, emptyStyle]}>
+              <View style={[styles.emptyTile, emptyStyle]}>
                 {isToday && <Icon name="add" size={18} />}
               </View>
             )}
@@ -67,8 +67,14 @@ export function WeekStrip({ week, today }: WeekStripProps) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: "row", marginHorizontal: -SPACING.sm },
-  day: { flex: 1, minWidth: 0, alignItems: "center", gap: SPACING.xs },
-  emptyTile: { alignItems: "center", justifyContent: "center" },
+  strip: { flexDirection: "row" },
+  day: { flex: 1, alignItems: "center", gap: SPACING.xs },
+  emptyTile: {
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    borderRadius: TILE_SIZE / 3,
+    alignItems: "center",
+    justifyContent: "center",
+  },
   todayTile: { borderWidth: 1, borderStyle: "dashed" },
 });

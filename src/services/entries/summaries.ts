@@ -12,6 +12,7 @@ import {
   listSealedLettersOnDate,
 } from "@/database/calendarQueries";
 import { listEntryItemsOnDate } from "@/database/timelineQueries";
+import { DAYS_PER_WEEK, type PeriodUnit } from "@/domain/calendar";
 import { addToDate, getDateRange, type LocalDate } from "@/domain/dates";
 import type { DayMood, Entry } from "@/domain/entry";
 import type { LetterSummary } from "@/domain/letter";
@@ -19,7 +20,6 @@ import type { MoodKey } from "@/domain/moods";
 
 import { getCurrentTime, type ServiceContext } from "../context";
 
-const WEEK_DAY_COUNT = 7;
 const MAX_TAGS_PER_MOOD = 3;
 const MAX_EARLIER_YEAR_COUNT = 3;
 const MAX_LETTERS_PER_DAY = 10;
@@ -54,9 +54,9 @@ export interface YearSummary {
 
 export function getWeekSummary(context: ServiceContext): Promise<WeekSummary> {
   const { today } = getCurrentTime(context);
-  const start = addToDate(today, 1 - WEEK_DAY_COUNT, "day");
+  const start = addToDate(today, 1 - DAYS_PER_WEEK, "day");
   return context.database.read(async (sql) => ({
-    dates: range(WEEK_DAY_COUNT).map((dayIndex) => addToDate(start, dayIndex, "day")),
+    dates: range(DAYS_PER_WEEK).map((dayIndex) => addToDate(start, dayIndex, "day")),
     moodsByDate: keyBy(await listDayMoods(sql, { start, end: today }), "date"),
     isJournalEmpty: (await findFirstEntryDate(sql)) === null,
   }));
@@ -66,7 +66,7 @@ export function getWeekSummary(context: ServiceContext): Promise<WeekSummary> {
 export async function getEntryCount(
   context: ServiceContext,
   date: LocalDate,
-  unit: "month" | "year",
+  unit: PeriodUnit,
 ): Promise<number> {
   const period = getDateRange(date, unit);
   return sumBy(await context.database.read((sql) => countEntriesByMood(sql, period)), "entryCount");

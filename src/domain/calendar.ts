@@ -1,4 +1,4 @@
-import { formatDate, getDateRange, type LocalDate } from "@/domain/dates";
+import { addToDate, formatDate, getDateRange, type LocalDate } from "./dates";
 
 export type PeriodUnit = "month" | "year";
 
@@ -13,4 +13,14 @@ export function formatPeriod(date: LocalDate, unit: PeriodUnit): string {
 export function getDefaultDate(date: LocalDate, unit: PeriodUnit, today: LocalDate): LocalDate {
   const { start, end } = getDateRange(date, unit);
   return start <= today && today <= end ? today : start;
+}
+
+/** Returns the default date of the period before or after the one that contains `date`. */
+export function getAdjacentPeriodDate(
+  date: LocalDate,
+  direction: -1 | 1,
+  unit: PeriodUnit,
+  today: LocalDate,
+): LocalDate {
+  return getDefaultDate(addToDate(date, direction, unit), unit, today);
 }
