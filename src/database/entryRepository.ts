@@ -1,5 +1,6 @@
 import groupBy from "lodash/groupBy";
 
+import type { Coordinates } from "@/domain/coordinates";
 import type { Entry, EntryRecord, EventTag } from "@/domain/entry";
 import { normalizeSearchText } from "@/domain/text";
 import type { SqlExecutor } from "@/platform/sqlite/types";
@@ -39,6 +40,23 @@ export async function findEntry(sql: SqlExecutor, id: string): Promise<Entry | n
   ]);
   const [entry] = row ? await loadEntryDetails(sql, [row]) : [];
   return entry ?? null;
+}
+
+/** Finds the newest location. Only the latest `entryCount` entries are visited. */
+export function findRecentLocation(
+  sql: SqlExecutor,
+  entryCount: number,
+): Promise<Coordinates | null> {
+  return getFirst(
+    sql,
+    `SELECT latitude, longitude FROM (
+       SELECT date, created_at, latitude, longitude FROM entries
+       ORDER BY date DESC, created_at DESC LIMIT ?
+     )
+     WHERE latitude IS NOT NULL AND longitude IS NOT NULL
+     ORDER BY date DESC, created_at DESC LIMIT 1`,
+    [entryCount],
+  );
 }
 
 /** The tags in `eventTagIds` must already exist. */

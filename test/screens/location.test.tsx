@@ -2,7 +2,9 @@ import { screen } from "expo-router/testing-library";
 
 import type { Coordinates } from "@/domain/coordinates";
 import { AppError } from "@/domain/errors";
+import { saveEntry } from "@/services/entries/saveEntry";
 
+import { buildEntryInput } from "../support/builders";
 import {
   advanceTimers,
   createTestUiAdapters,
@@ -10,7 +12,7 @@ import {
   renderApp,
   typeText,
 } from "../support/renderApp";
-import { createTestDevice } from "../support/testDevice";
+import { createTestDevice, launchServices } from "../support/testDevice";
 
 function renderAppWithoutMap(url: string) {
   const device = createTestDevice();
@@ -29,7 +31,7 @@ test("shows the current position as rounded coordinates, and mounts no map", asy
   expect(screen.queryByLabelText("Map")).toBeNull();
 });
 
-test("removes a chosen place", async () => {
+test("removes a selected location", async () => {
   await renderApp({ url: "/check-in" });
   await press("Current position");
 
@@ -50,7 +52,7 @@ test("links to system settings when permission is denied", async () => {
   expect(app.system.openSettings).toHaveBeenCalled();
 });
 
-test("explains a timeout and enables Save again", async () => {
+test("shows a timeout error and enables Save again", async () => {
   const app = await renderApp({ url: "/check-in" });
   app.location.getCurrentPosition.mockRejectedValue(
     new AppError("LOCATION_TIMEOUT", "no position within 15000 ms"),
@@ -90,6 +92,26 @@ test("enables Save when a pending position request is cancelled", async () => {
   expect(screen.getByRole("button", { name: "Save" })).toBeEnabled();
 });
 
+test("centers the picker on the latest entry's location, without selecting it", async () => {
+  const device = await launchServices();
+  await saveEntry(device, buildEntryInput({ location: { latitude: 52.37, longitude: 4.9 } }));
+  await renderApp({ device, url: "/check-in" });
+
+  await press("Pick on map");
+
+  expect(screen.getByText("Center at 52.37, 4.9")).toBeOnTheScreen();
+  expect(screen.queryByText(/^Marker at/)).toBeNull();
+});
+
+test("shows one error when the picker is confirmed without a point", async () => {
+  await renderApp({ url: "/check-in" });
+  await press("Pick on map");
+
+  await press("Use this place");
+
+  expect(screen.getByRole("alert")).toHaveTextContent("Tap the map to choose a place.");
+});
+
 test("without a map, saves the typed coordinates 0, 0", async () => {
   await renderAppWithoutMap("/timeline");
   await press("Check in");
@@ -117,7 +139,7 @@ test("refuses a typed latitude over 90 beside its field", async () => {
   expect(screen.getByRole("alert")).toHaveTextContent("Enter a number from -90 to 90.");
 });
 
-test("without a map, hands a place to the maps app", async () => {
+test("without a map, opens a location in the maps app", async () => {
   const app = await renderAppWithoutMap("/map?latitude=52.37&longitude=4.9");
 
   await press("Open in Maps");

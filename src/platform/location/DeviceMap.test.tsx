@@ -44,3 +44,11 @@ test("moves the camera to new coordinates once the map is ready", () => {
 
   expect(mockAnimateCamera).toHaveBeenCalledWith({ center });
 });
+
+test("starts at initialCenter when there is no marker", () => {
+  const initialCenter = { latitude: 52.37, longitude: 4.9 };
+
+  render(<DeviceMap coordinates={null} initialCenter={initialCenter} colorScheme="light" />);
+
+  expect(screen.UNSAFE_getByType(MapView).props.initialRegion).toMatchObject(initialCenter);
+});

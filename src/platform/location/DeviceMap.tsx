@@ -1,6 +1,6 @@
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
-import MapView, { Marker } from "react-native-maps";
+import MapView, { Marker, type Region } from "react-native-maps";
 
 import type { Coordinates } from "@/domain/coordinates";
 
@@ -8,8 +8,16 @@ import type { LocationMapProps } from "./types";
 
 const WORLD_REGION = { latitude: 25, longitude: 0, latitudeDelta: 120, longitudeDelta: 120 };
 const STREET_SPAN = { latitudeDelta: 0.02, longitudeDelta: 0.02 };
+const CITY_SPAN = { latitudeDelta: 0.1, longitudeDelta: 0.1 };
 
-export function DeviceMap({ coordinates, colorScheme, onPick }: LocationMapProps) {
+function getInitialRegion({ coordinates, initialCenter }: LocationMapProps): Region {
+  if (coordinates) return { ...coordinates, ...STREET_SPAN };
+  return initialCenter ? { ...initialCenter, ...CITY_SPAN } : WORLD_REGION;
+}
+
+export function DeviceMap(props: LocationMapProps) {
+  const { coordinates, colorScheme, onPick } = props;
+  const [initialRegion] = useState(() => getInitialRegion(props));
   const mapRef = useRef<MapView>(null);
   const isReady = useRef(false);
   const latitude = coordinates?.latitude;
@@ -27,14 +35,14 @@ export function DeviceMap({ coordinates, colorScheme, onPick }: LocationMapProps
   return (
     <MapView
       ref={mapRef}
-      initialRegion={coordinates ? { ...coordinates, ...STREET_SPAN } : WORLD_REGION}
+      initialRegion={initialRegion}
       userInterfaceStyle={colorScheme}
       toolbarEnabled={false}
       onMapReady={() => {
         isReady.current = true;
       }}
       onPress={handlePress}
-      // Google Maps reports a tap on a labelled place here instead of through onPress.
+      // Google Maps reports a tap on a point of interest here instead of through onPress.
       onPoiClick={handlePress}
       style={StyleSheet.absoluteFill}
     >

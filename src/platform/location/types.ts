@@ -3,8 +3,10 @@ import type { ComponentType } from "react";
 import type { Coordinates } from "@/domain/coordinates";
 
 export interface LocationMapProps {
-  /** The marker's position, which the camera follows. Null shows the world without a marker. */
+  /** The marker's position, which the camera follows. Null shows no marker. */
   coordinates: Coordinates | null;
+  /** The camera's first position when there is no marker. Without it, the map shows the world. */
+  initialCenter?: Coordinates | null | undefined;
   colorScheme: "light" | "dark";
   /** Makes the map a picker. Called with the point that the user tapped. */
   onPick?: ((coordinates: Coordinates) => void) | undefined;

@@ -8,7 +8,9 @@ import { SectionLabel } from "@/components/SectionLabel";
 import { formatCoordinates, type Coordinates } from "@/domain/coordinates";
 import { getErrorCode, getErrorMessage, toError } from "@/domain/errors";
 import { useAction } from "@/hooks/useAction";
+import { useQuery } from "@/hooks/useQuery";
 import { useAdapters } from "@/platform/AdaptersContext";
+import { getRecentLocation } from "@/services/entries/readEntries";
 import { SPACING } from "@/theme/tokens";
 
 import { LocationPicker } from "../map/LocationPicker";
@@ -23,6 +25,8 @@ interface LocationFieldProps {
 export function LocationField(props: LocationFieldProps) {
   const { value, onChange, isLocating, onLocatingChange } = props;
   const { location, system } = useAdapters();
+  // If this query fails, the picker starts on the world map, as it does in an empty journal.
+  const { data: recentLocation } = useQuery(getRecentLocation);
   const [error, setError] = useState<Error | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const openSettings = useAction(() => system.openSettings());
@@ -102,6 +106,7 @@ export function LocationField(props: LocationFieldProps) {
       {isPickerOpen && (
         <LocationPicker
           initialValue={value}
+          initialCenter={recentLocation ?? null}
           onConfirm={setLocation}
           onClose={() => setIsPickerOpen(false)}
         />

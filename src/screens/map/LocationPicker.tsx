@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
+import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
@@ -19,16 +20,23 @@ import {
 } from "@/domain/coordinates";
 import { useAdapters } from "@/platform/AdaptersContext";
 import { SPACING } from "@/theme/tokens";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 import { MapFrame } from "./MapFrame";
 
-const FIELDS: { axis: Axis; label: string; placeholder: string }[] = [
-  { axis: "latitude", label: "Latitude", placeholder: "52.37" },
-  { axis: "longitude", label: "Longitude", placeholder: "4.90" },
+const FIELDS: { axis: Axis; label: string }[] = [
+  { axis: "latitude", label: "Latitude" },
+  { axis: "longitude", label: "Longitude" },
 ];
+
+function formatRange(axis: Axis): string {
+  return `-${MAX_DEGREES[axis]} to ${MAX_DEGREES[axis]}`;
+}
 
 interface LocationPickerProps {
   initialValue: Coordinates | null;
+  /** The map's first position when `initialValue` is null. */
+  initialCenter: Coordinates | null;
   onConfirm(coordinates: Coordinates): void;
   /** Called on a dismissal, and after `onConfirm`. */
   onClose(): void;
@@ -44,13 +52,15 @@ export function LocationPicker(props: LocationPickerProps) {
 }
 
 /** The fields are shown beside the map too, because a screen reader cannot tap a point. */
-function PickerContent({ initialValue, onConfirm, onClose }: LocationPickerProps) {
+function PickerContent({ initialValue, initialCenter, onConfirm, onClose }: LocationPickerProps) {
   const { Map } = useAdapters().location;
+  const isLargeText = useIsLargeText();
   const [texts, setTexts] = useState<CoordinateTexts>(
     initialValue ? toCoordinateTexts(initialValue) : { latitude: "", longitude: "" },
   );
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const coordinates = parseCoordinates(texts);
+  const isPointMissing = hasSubmitted && Map !== null && !texts.latitude && !texts.longitude;
 
   function confirmSelection(): void {
     setHasSubmitted(true);
@@ -60,13 +70,13 @@ function PickerContent({ initialValue, onConfirm, onClose }: LocationPickerProps
   }
 
   function getFieldError(axis: Axis): string | null {
-    if (!hasSubmitted || parseDegrees(texts[axis], axis) !== null) return null;
-    return `Enter a number from -${MAX_DEGREES[axis]} to ${MAX_DEGREES[axis]}.`;
+    if (!hasSubmitted || isPointMissing || parseDegrees(texts[axis], axis) !== null) return null;
+    return `Enter a number from ${formatRange(axis)}.`;
   }
 
   return (
     <Screen
-      isScrollable={!Map}
+      isScrollable={!Map || isLargeText}
       header={
         <ScreenHeader
           overline={Map ? "Tap the map" : "Type its coordinates"}
@@ -74,24 +84,36 @@ function PickerContent({ initialValue, onConfirm, onClose }: LocationPickerProps
           trailing={<IconButton icon="close-outline" label="Close" onPress={onClose} />}
         />
       }
-      footer={<Button label="Use this place" onPress={confirmSelection} />}
+      footer={
+        <>
+          {isPointMissing && (
+            <AppText role="alert" variant="caption" color="danger" align="center">
+              Tap the map to choose a place.
+            </AppText>
+          )}
+          <Button label="Use this place" onPress={confirmSelection} />
+        </>
+      }
       contentStyle={styles.content}
     >
       {Map ? (
-        <MapFrame
-          Map={Map}
-          coordinates={coordinates}
-          onPick={(point) => setTexts(toCoordinateTexts(point))}
-        />
+        <View style={isLargeText ? styles.scrollingMap : styles.fill}>
+          <MapFrame
+            Map={Map}
+            coordinates={coordinates}
+            initialCenter={initialCenter}
+            onPick={(point) => setTexts(toCoordinateTexts(point))}
+          />
+        </View>
       ) : (
         <Notice message="The map isn’t available here. Type the coordinates instead, with a minus sign for south and west." />
       )}
-      <View style={styles.fields}>
-        {FIELDS.map(({ axis, label, placeholder }) => (
-          <View key={axis} style={styles.field}>
+      <View style={[styles.fields, !isLargeText && styles.row]}>
+        {FIELDS.map(({ axis, label }) => (
+          <View key={axis} style={!isLargeText && styles.fill}>
             <TextField
               label={label}
-              placeholder={placeholder}
+              placeholder={formatRange(axis)}
               value={texts[axis]}
               onChangeText={(text) => setTexts({ ...texts, [axis]: text })}
               error={getFieldError(axis)}
@@ -109,6 +131,8 @@ function PickerContent({ initialValue, onConfirm, onClose }: LocationPickerProps
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.cardGap, paddingHorizontal: SPACING.screen, paddingTop: SPACING.xs },
-  fields: { flexDirection: "row", gap: SPACING.md },
-  field: { flex: 1 },
+  fill: { flex: 1 },
+  scrollingMap: { height: 280 },
+  fields: { gap: SPACING.md },
+  row: { flexDirection: "row" },
 });

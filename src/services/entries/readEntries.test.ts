@@ -3,7 +3,7 @@ import range from "lodash/range";
 import type { TimelineCursor, TimelineItem } from "@/domain/timeline";
 import type { SqlExecutor } from "@/platform/sqlite/types";
 
-import { getDayPage, getTimelinePage } from "./readEntries";
+import { getDayPage, getRecentLocation, getTimelinePage } from "./readEntries";
 import { saveEntry } from "./saveEntry";
 import {
   getEntriesOnThisDay,
@@ -55,6 +55,19 @@ test.each([1, 2, 30])("merges entries and read letters in pages of %i", async (l
     "morning-a",
     "backdated",
   ]);
+});
+
+test("returns the location of the newest entry that has one", async () => {
+  const context = await launchServices();
+  const location = { latitude: 0, longitude: 0 };
+  await saveEntry(context, buildEntryInput({ date: "2027-01-11", location: null }));
+  await saveEntry(context, buildEntryInput({ date: "2027-01-10", location }));
+  await saveEntry(
+    context,
+    buildEntryInput({ date: "2027-01-09", location: { latitude: 1, longitude: 2 } }),
+  );
+
+  expect(await getRecentLocation(context)).toEqual(location);
 });
 
 test("pages through the entries of one day", async () => {
@@ -117,7 +130,7 @@ test.each([
   ],
   ["2028-02-29", ["2027-02-28", "2027-03-01", "2024-02-29"], ["2024-02-29"]],
   ["2027-01-11", [], []],
-])("on %s, with entries on %j, looks back to %j", async (today, dates, expectedDates) => {
+])("on %s, with entries on %j, returns the entries of %j", async (today, dates, expectedDates) => {
   const context = await launchServices(createTestDevice(`${today}T12:00:00`));
   for (const date of dates) await saveEntry(context, buildEntryInput({ date }));
 

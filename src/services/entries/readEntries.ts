@@ -1,6 +1,6 @@
 import orderBy from "lodash/orderBy";
 
-import { findEntry } from "@/database/entryRepository";
+import { findEntry, findRecentLocation } from "@/database/entryRepository";
 import { listEventTags } from "@/database/eventTagRepository";
 import {
   listEntryItems,
@@ -8,12 +8,15 @@ import {
   listLetterItems,
   type EntryItem,
 } from "@/database/timelineQueries";
+import type { Coordinates } from "@/domain/coordinates";
 import type { LocalDate } from "@/domain/dates";
 import type { Entry, EventTag } from "@/domain/entry";
 import { toPage, type Page, type PageRequest } from "@/domain/page";
 import type { TimelineCursor, TimelineItem } from "@/domain/timeline";
 
 import type { ServiceContext } from "../context";
+
+const RECENT_ENTRY_COUNT = 200;
 
 function getCursor({ date, time, id }: TimelineItem): TimelineCursor {
   return { date, time, id };
@@ -26,6 +29,11 @@ export function getEntry(context: ServiceContext, id: string): Promise<Entry | n
 /** Returns the tags in use, most recently used first. */
 export function getEventTags(context: ServiceContext): Promise<EventTag[]> {
   return context.database.read(listEventTags);
+}
+
+/** Returns the newest location among the latest `RECENT_ENTRY_COUNT` entries. */
+export function getRecentLocation(context: ServiceContext): Promise<Coordinates | null> {
+  return context.database.read((sql) => findRecentLocation(sql, RECENT_ENTRY_COUNT));
 }
 
 /** Returns a page of the entries of `date`, newest first. */
