@@ -93,6 +93,10 @@ export function assertValidEntry(input: EntryInput): void {
     );
   }
   if (input.location && !areCoordinatesValid(input.location)) {
-    throw new AppError("LOCATION_INVALID", "latitude is outside ±90 or longitude is outside ±180");
+    const { latitude, longitude } = input.location;
+    throw new AppError(
+      "LOCATION_INVALID",
+      `latitude ${latitude} is outside ±90 or longitude ${longitude} is outside ±180`,
+    );
   }
 }

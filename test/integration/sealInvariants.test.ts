@@ -104,7 +104,7 @@ async function runCommand(model: Model, step: Command): Promise<void> {
   }
 }
 
-async function assertSealsHold({ context, letters }: Model): Promise<void> {
+async function assertSealInvariants({ context, letters }: Model): Promise<void> {
   const results: unknown[] = [await getTimelinePage(context, { cursor: null, limit: 50 })];
   for (const { id, isUnlocked, unlockDate } of letters) {
     const summary = await getLetterSummary(context, id);
@@ -129,7 +129,7 @@ test("no sequence of actions opens a letter early, reseals one or returns a seal
 
       for (const step of steps) {
         await runCommand(model, step);
-        await assertSealsHold(model);
+        await assertSealInvariants(model);
       }
     }),
     { seed: 20270111, numRuns: 15 },

@@ -7,7 +7,14 @@ import { saveEntry } from "@/services/entries/saveEntry";
 import { getLetterCounts, getLetterSummary } from "@/services/letters/readLetters";
 
 import { buildEntryInput, createMediaFile, createSealedLetter } from "../support/builders";
-import { advanceTimers, press, renderApp, typeText, waitForPathname } from "../support/renderApp";
+import {
+  advanceTimers,
+  press,
+  renderApp,
+  setAppState,
+  typeText,
+  waitForPathname,
+} from "../support/renderApp";
 import { createTestDevice, launchServices } from "../support/testDevice";
 import { setTimeZone } from "../support/timeZone";
 
@@ -53,7 +60,7 @@ describe("saving", () => {
     expect(await listMediaFiles(app)).toHaveLength(2);
   });
 
-  test("asks for a mood", async () => {
+  test("requires a mood", async () => {
     const app = await openFormFromHome();
 
     await press("Save");
@@ -105,6 +112,32 @@ describe("saving", () => {
 
     expect(await screen.findByText(/That day hasn't come yet/)).toBeOnTheScreen();
     expect(await listEntries(app)).toEqual([]);
+  });
+});
+
+describe("a form that stays open past midnight", () => {
+  test("saves to the new day when it was unchanged at midnight", async () => {
+    const app = await renderApp({ device: createTestDevice("2027-01-11T23:50:00") });
+    await press("Check in");
+    app.clock.setTime("2027-01-12T08:00:00");
+    await setAppState("active");
+
+    await press("Calm", "radio");
+    await press("Save");
+
+    expect(await listEntries(app)).toMatchObject([{ date: "2027-01-12" }]);
+  });
+
+  test("saves to the day of its first edit", async () => {
+    const app = await renderApp({ device: createTestDevice("2027-01-11T23:50:00") });
+    await press("Check in");
+    await press("Calm", "radio");
+    app.clock.setTime("2027-01-12T00:10:00");
+    await setAppState("active");
+
+    await press("Save");
+
+    expect(await listEntries(app)).toMatchObject([{ date: "2027-01-11" }]);
   });
 });
 
@@ -182,7 +215,7 @@ describe("unlocked letters", () => {
 });
 
 describe("leaving", () => {
-  test("closes an untouched form without a question", async () => {
+  test("closes an unchanged form without a confirmation", async () => {
     await openFormFromHome();
 
     await press("Close");
@@ -201,7 +234,7 @@ describe("leaving", () => {
     expect(screen.getByLabelText("Note")).toHaveDisplayValue("Half a thought");
   });
 
-  test("asks before the close button leaves a changed form", async () => {
+  test("asks for confirmation before Close leaves a changed form", async () => {
     await renderApp({ url: "/check-in" });
     await typeText("Note", "Half a thought");
 
@@ -210,7 +243,7 @@ describe("leaving", () => {
     expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
   });
 
-  test("Discard removes an added photo and keeps a stored one that was taken out", async () => {
+  test("Discard removes an added photo and keeps a stored one that was removed from the form", async () => {
     const device = await launchServices();
     const storedPhoto = await createMediaFile(device, { id: "stored" });
     await saveEntry(device, buildEntryInput({ mood: "calm", photos: [storedPhoto] }));
@@ -271,7 +304,7 @@ describe("editing", () => {
     expect(await getEntry(app, "entry")).not.toBeNull();
   });
 
-  test("explains a link to a deleted entry", async () => {
+  test("shows an empty state for the id of a deleted entry", async () => {
     await renderApp({ url: "/check-in?id=missing" });
 
     expect(await screen.findByText("This check-in is no longer here")).toBeOnTheScreen();

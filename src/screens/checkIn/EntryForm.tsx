@@ -56,7 +56,7 @@ export function EntryForm({ entry, initialDate }: EntryFormProps) {
         <ScreenHeader
           leading="close"
           overline={formatDayHeading(values.date, today)}
-          title={entry ? "Edit check-in" : "Check in"}
+          title={entry ? "Check-in" : "Check in"}
           trailing={
             <IconButton
               icon="calendar-outline"
@@ -70,7 +70,7 @@ export function EntryForm({ entry, initialDate }: EntryFormProps) {
         <Button
           label="Save"
           isBusy={form.save.isRunning}
-          disabled={form.isAddingPhotos || isLocating}
+          disabled={form.isAddingPhotos || isLocating || form.remove.isRunning}
           onPress={form.save.run}
         />
       }

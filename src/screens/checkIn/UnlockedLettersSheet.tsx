@@ -13,6 +13,7 @@ import { formatLetterAge } from "@/domain/relativeDates";
 import { formatCount } from "@/domain/text";
 import { useToday } from "@/state/today";
 import { SPACING } from "@/theme/tokens";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 import { LetterEventCard } from "../journal/LetterEventCard";
 
@@ -26,12 +27,13 @@ interface UnlockedLettersSheetProps {
 /** Announces the letters that a check-in unlocked. Opening one replaces the form with the reader. */
 export function UnlockedLettersSheet({ letters, onClose }: UnlockedLettersSheetProps) {
   const today = useToday();
+  const isLargeText = useIsLargeText();
   // The form stays mounted during its exit transition, and the sheet must not.
   const [isDismissed, setIsDismissed] = useState(false);
   const [firstLetter] = letters;
   if (!firstLetter) return null;
   const isSingle = letters.length === 1;
-  const getAge = (letter: LetterSummary) => formatLetterAge(letter.sealedDate ?? today, today);
+  const formatAge = (letter: LetterSummary) => formatLetterAge(letter.sealedDate ?? today, today);
 
   function closeSheet(): void {
     setIsDismissed(true);
@@ -60,17 +62,14 @@ export function UnlockedLettersSheet({ letters, onClose }: UnlockedLettersSheetP
         </FooterActions>
       }
     >
-      <AppText color="textSecondary">
-        {`Your check-in is saved. You wrote ${isSingle ? "this" : "these"} for a day when you feel ${firstLetter.unlockMood}.`}
-      </AppText>
       {isSingle ? (
-        <View style={styles.hero}>
-          <Envelope kind="mood" state="unlocked" width={168} />
+        <View style={styles.singleLetter}>
+          <Envelope kind="mood" state="unlocked" width={isLargeText ? 96 : 168} />
           <AppText variant="paperTitle" align="center" style={styles.title}>
             {getLetterTitle(firstLetter)}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {getAge(firstLetter)}
+            {formatAge(firstLetter)}
           </AppText>
         </View>
       ) : (
@@ -80,7 +79,7 @@ export function UnlockedLettersSheet({ letters, onClose }: UnlockedLettersSheetP
             <LetterEventCard
               key={letter.id}
               letter={letter}
-              caption={getAge(letter)}
+              caption={formatAge(letter)}
               onPress={() => openLetter(letter)}
             />
           ))
@@ -90,11 +89,14 @@ export function UnlockedLettersSheet({ letters, onClose }: UnlockedLettersSheetP
           The rest are waiting in Review.
         </AppText>
       )}
+      <AppText color="textSecondary" align="center">
+        {`Your check-in is saved. You wrote ${isSingle ? "this" : "these"} for a day when you feel ${firstLetter.unlockMood}.`}
+      </AppText>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: "center", gap: SPACING.xs, paddingVertical: SPACING.md },
+  singleLetter: { alignItems: "center", gap: SPACING.xs, paddingTop: SPACING.md },
   title: { marginTop: SPACING.lg },
 });

@@ -30,8 +30,10 @@ export function useEntryForm(entry: Entry | null, initialDate: LocalDate) {
   const confirm = useConfirm();
   const showToast = useToast();
   const [id] = useState(() => entry?.id ?? context.generateId());
-  const [initialValues] = useState(() => getInitialValues(entry, initialDate));
-  const [values, setValues] = useState(initialValues);
+  // Until the first edit the values follow `initialDate`, which advances at midnight.
+  const initialValues = getInitialValues(entry, initialDate);
+  const [editedValues, setEditedValues] = useState<EntryFormValues | null>(null);
+  const values = editedValues ?? initialValues;
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isAddingPhotos, setIsAddingPhotos] = useState(false);
   const [unlockedLetters, setUnlockedLetters] = useState<LetterSummary[]>([]);
@@ -65,7 +67,7 @@ export function useEntryForm(entry: Entry | null, initialDate: LocalDate) {
   });
 
   function updateValues(changes: Partial<EntryFormValues>): void {
-    setValues((currentValues) => ({ ...currentValues, ...changes }));
+    setEditedValues((currentValues) => ({ ...(currentValues ?? initialValues), ...changes }));
   }
 
   return {

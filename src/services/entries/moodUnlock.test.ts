@@ -18,7 +18,7 @@ describe.each([
 ])("in $timeZone on $date", ({ timeZone, date, nextDate, start }) => {
   beforeEach(() => setTimeZone(timeZone));
 
-  test("keeps a letter sealed at 00:01 closed to a check-in at 23:59", async () => {
+  test("does not unlock a letter sealed at 00:01 for an entry at 23:59", async () => {
     const context = await launchServices(createTestDevice(`${date}T00:01:00`));
     await createSealedLetter(context, CALM_LETTER);
     context.clock.setTime(`${date}T23:59:00`);
@@ -47,7 +47,7 @@ describe.each([
   });
 });
 
-test("an entry dated after today by travel stays editable and unlocks nothing sealed today", async () => {
+test("an entry dated after today by a time zone change is editable and unlocks no letter sealed today", async () => {
   setTimeZone("Pacific/Auckland");
   const context = await launchServices(createTestDevice("2027-01-01T00:30:00"));
   const input = buildEntryInput({ date: "2027-01-01", mood: "sad" });

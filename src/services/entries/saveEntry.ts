@@ -64,7 +64,7 @@ export async function saveEntry(
     const { now, today } = getCurrentTime(context);
     const storedEntry = await findEntry(sql, input.id);
     const isDateNew = input.date !== storedEntry?.date;
-    // After travel west, a stored entry can be dated after `today`. It stays editable.
+    // After a time zone change, a stored entry can be dated after `today`. It stays editable.
     if (isDateNew && input.date > today) {
       throw new AppError("ENTRY_DATE_IN_FUTURE", `date ${input.date} is after today ${today}`);
     }
@@ -72,7 +72,7 @@ export async function saveEntry(
     await writeEntry(sql, { input, storedEntry, now, generateId: context.generateId });
     const owner = { ownerType: "entry", ownerId: input.id } as const;
     const canUnlock = isDateNew || input.mood !== storedEntry?.mood;
-    // Such an entry must not unlock a letter that was sealed today.
+    // An entry dated after `today` must not unlock a letter that was sealed today.
     const entryDate = input.date > today ? today : input.date;
     return {
       droppedUris: await replaceAttachments(sql, owner, input.photos),
