@@ -25,7 +25,7 @@ export const journalScenes: Scene[] = [
     },
   },
   {
-    name: "check-in-problems",
+    name: "check-in-errors",
     hasSampleData: false,
     async prepare(preview) {
       await preview.goto("/check-in");
@@ -40,11 +40,34 @@ export const journalScenes: Scene[] = [
     async prepare(preview) {
       await preview.goto("/timeline");
       await pressButtons(preview, /^Calm, /);
+      await preview.page.getByRole("checkbox", { name: "Cooking" }).waitFor();
       await preview.page.getByRole("button", { name: "Delete check-in" }).scrollIntoViewIfNeeded();
     },
   },
   {
-    name: "check-in-opens-letter",
+    name: "check-in-mood-required",
+    hasSampleData: false,
+    async prepare(preview) {
+      await preview.goto("/check-in");
+      await pressButtons(preview, "Save");
+    },
+  },
+  {
+    name: "check-in-discard",
+    hasSampleData: false,
+    async prepare(preview) {
+      await preview.goto("/check-in");
+      await preview.page.getByLabel("Note").fill("今天很好 🌱 يوم هادئ");
+      await pressButtons(preview, "Close");
+    },
+  },
+  {
+    name: "check-in-not-found",
+    hasSampleData: false,
+    prepare: (preview) => openRoute(preview, "/check-in?id=missing", /no longer here/),
+  },
+  {
+    name: "check-in-unlocks-letter",
     async prepare(preview) {
       await preview.goto("/check-in");
       await selectOption(preview, "Sad");
@@ -53,7 +76,7 @@ export const journalScenes: Scene[] = [
     },
   },
   {
-    name: "place-picker",
+    name: "location-picker",
     hasSampleData: false,
     async prepare(preview) {
       await preview.goto("/check-in");
@@ -62,7 +85,22 @@ export const journalScenes: Scene[] = [
     },
   },
   {
-    name: "place",
+    name: "location-picker-error",
+    hasSampleData: false,
+    async prepare(preview) {
+      await preview.goto("/check-in");
+      await pressButtons(preview, "Pick on map");
+      await preview.page.getByLabel("Latitude").fill("123");
+      await pressButtons(preview, "Use this place");
+    },
+  },
+  {
+    name: "map-invalid-coordinates",
+    hasSampleData: false,
+    prepare: (preview) => openRoute(preview, "/map?latitude=200", /isn’t on the map/),
+  },
+  {
+    name: "map",
     hasSampleData: false,
     prepare: (preview) => preview.goto("/map?latitude=52.37&longitude=4.9"),
   },
@@ -74,6 +112,16 @@ export const journalScenes: Scene[] = [
         .getByRole("button", { name: /, 1 check-in$/ })
         .last()
         .click();
+    },
+  },
+  {
+    name: "calendar-sealed-letter",
+    async prepare(preview) {
+      await preview.goto("/calendar");
+      const day = preview.page.getByRole("button", { name: /letter opens$/ });
+      await preview.page.getByText(/No check-in on this day/).waitFor();
+      if ((await day.count()) === 0) await pressButtons(preview, "Next month");
+      await day.first().click();
     },
   },
   {
@@ -101,6 +149,11 @@ export const journalScenes: Scene[] = [
     },
   },
   {
+    name: "calendar-year-empty",
+    hasSampleData: false,
+    prepare: (preview) => openRoute(preview, "/calendar?unit=year", /No check-ins in this year/),
+  },
+  {
     name: "calendar-year-totals",
     async prepare(preview) {
       await preview.goto("/calendar?unit=year");
@@ -110,6 +163,19 @@ export const journalScenes: Scene[] = [
         .last()
         .scrollIntoViewIfNeeded();
     },
+  },
+  {
+    name: "week-strip",
+    prepare: ({ page }) =>
+      page
+        .getByRole("button", { name: /, no check-in$/ })
+        .last()
+        .scrollIntoViewIfNeeded(),
+  },
+  {
+    name: "on-this-day",
+    prepare: ({ page }) =>
+      page.getByRole("button", { name: /1 year ago/ }).scrollIntoViewIfNeeded(),
   },
   { name: "timeline", prepare: (preview) => openRoute(preview, "/timeline", /Yesterday/) },
   {
