@@ -6,13 +6,18 @@ import { saveDraft } from "@/services/letters/drafts";
 
 import {
   buildBytes,
-  exportZip,
   listMediaFiles,
   readJournal,
   replaceZipFile,
   seedJournal,
 } from "../support/backup";
-import { confirmDeleteAll, confirmRestore, importZip } from "../support/backupScreens";
+import {
+  confirmDeleteAll,
+  confirmRestore,
+  exportAndShare,
+  importZip,
+  SEEDED_ZIP,
+} from "../support/backupScreens";
 import { buildDraft, createMediaFile } from "../support/builders";
 import { press, renderApp } from "../support/renderApp";
 import { launchServices } from "../support/testDevice";
@@ -26,14 +31,14 @@ test("acceptance 9: an exported zip restores everything after Delete all data", 
   const app = await renderApp({ device, url: "/backup" });
   const expected = await readJournal(app);
 
-  await press("Export to zip");
+  const { bytes } = await exportAndShare(app);
   act(() => router.navigate("/settings"));
   await press("Delete all data");
   await confirmDeleteAll();
   expect(await readJournal(app)).toMatchObject({ letters: [], entries: [], attachments: [] });
   expect(await listMediaFiles(app)).toEqual([]);
   act(() => router.navigate("/backup"));
-  await importZip(app, app.documents.sharedFiles[0]?.bytes ?? new Uint8Array());
+  await importZip(app, bytes);
   await confirmRestore();
 
   expect(await readJournal(app)).toEqual(expected);
@@ -42,8 +47,8 @@ test("acceptance 9: an exported zip restores everything after Delete all data", 
 
 test("acceptance 10: a zip with a corrupted data.json shows an error and changes nothing", async () => {
   const device = await launchServices();
-  await seedJournal(device);
-  const zip = await replaceZipFile(await exportZip(device), "data.json", '{"letters":[{"id"');
+  await seedJournal(device, "current");
+  const zip = await replaceZipFile(SEEDED_ZIP, "data.json", '{"letters":[{"id"');
   const app = await renderApp({ device, url: "/backup" });
   const expected = await readJournal(app);
 

@@ -1,9 +1,24 @@
-import { screen } from "expo-router/testing-library";
+import { screen, waitFor } from "expo-router/testing-library";
+import fs from "node:fs";
 
-import { press, typeText } from "./renderApp";
+import type { SharedFile } from "./adapters/documents";
+import { advanceTimers, press, typeText } from "./renderApp";
 import type { TestDevice } from "./testDevice";
 
+/** An export of `seedJournal`. jszip starts on a timer, so it cannot run while timers are fake. */
+export const SEEDED_ZIP = fs.readFileSync("test/fixtures/backup-v1.zip");
+
+/** Presses "Export to zip", and returns the file that reaches the share sheet. */
+export async function exportAndShare({ documents }: TestDevice): Promise<SharedFile> {
+  const index = documents.sharedFiles.length;
+  await press("Export to zip");
+  await waitFor(() => expect(documents.sharedFiles).toHaveLength(index + 1));
+  await advanceTimers();
+  return documents.sharedFiles[index] as SharedFile;
+}
+
 export async function importZip(device: TestDevice, zip: Uint8Array): Promise<void> {
+  await advanceTimers();
   await device.documents.queuePick("backup.zip", zip);
   await press("Import from zip");
 }

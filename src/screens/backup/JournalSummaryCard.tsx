@@ -36,7 +36,7 @@ export function JournalSummaryCard({ size, isEmpty }: JournalSummaryCardProps) {
           <AppText variant="caption" color="textSecondary">
             {isEmpty
               ? "Restore a backup to bring your letters and check-ins here."
-              : "Your journal lives only here. Keep a copy somewhere else."}
+              : "Keep a copy of your journal somewhere other than this one."}
           </AppText>
         </View>
         {!isLargeText && <Envelope kind="event" state="sealed" width={84} />}

@@ -40,6 +40,8 @@ export function RecoveryKeyPrompt({ rejectedKey, onAnswer }: RecoveryKeyPromptPr
         autoCorrect={false}
         autoComplete="off"
         spellCheck={false}
+        multiline
+        submitBehavior="blurAndSubmit"
         returnKeyType="done"
         onSubmitEditing={() => canSubmit && onAnswer(text)}
       />

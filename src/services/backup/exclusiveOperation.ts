@@ -1,3 +1,4 @@
+import type { Database } from "@/database/database";
 import { AppError } from "@/domain/errors";
 import { throwIfCancelled, type ProgressOptions } from "@/domain/progress";
 
@@ -47,7 +48,7 @@ interface RunningOperation {
   result: Promise<unknown>;
 }
 
-const runningOperations = new WeakMap<ServiceContext, RunningOperation>();
+const runningOperations = new WeakMap<Database, RunningOperation>();
 
 async function executeTask<Result>(
   context: ServiceContext,
@@ -105,8 +106,9 @@ export async function runExclusiveOperation<Result>(
   task: (operation: Operation) => Promise<Result>,
   options: OperationOptions = {},
 ): Promise<Result> {
+  const { database } = context;
   const { isAutomatic = false, onProgress } = options;
-  const previous = runningOperations.get(context);
+  const previous = runningOperations.get(database);
   if (previous && (isAutomatic || !previous.isAutomatic)) {
     throw new AppError("BACKUP_BUSY", "Another exclusive operation is running");
   }
@@ -114,11 +116,11 @@ export async function runExclusiveOperation<Result>(
 
   const controller = new AbortController();
   const result = executeTask(context, task, controller, options, previous?.result);
-  runningOperations.set(context, { isAutomatic, controller, result });
+  runningOperations.set(database, { isAutomatic, controller, result });
   try {
     return await result;
   } finally {
-    if (runningOperations.get(context)?.result === result) runningOperations.delete(context);
+    if (runningOperations.get(database)?.result === result) runningOperations.delete(database);
     onProgress?.(null);
   }
 }
