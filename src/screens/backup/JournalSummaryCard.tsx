@@ -36,7 +36,7 @@ export function JournalSummaryCard({ size, isEmpty }: JournalSummaryCardProps) {
           <AppText variant="caption" color="textSecondary">
             {isEmpty
               ? "Restore a backup to bring your letters and check-ins here."
-              : "Keep a copy of your journal somewhere other than this one."}
+              : "Keep a copy of your journal in a second place."}
           </AppText>
         </View>
         {!isLargeText && <Envelope kind="event" state="sealed" width={84} />}
