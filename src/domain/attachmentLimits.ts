@@ -7,6 +7,12 @@ const MAX_PHOTO_EDGE_PX = 2_560;
 export const RECORDING_BIT_RATE = 96_000;
 export const MAX_RECORDING_BYTES = (RECORDING_BIT_RATE / 8) * MAX_RECORDING_SECONDS;
 
+/**
+ * The camera keeps no copy, so a video that is refused for its size is lost. This duration stays
+ * under `MAX_ATTACHMENT_BYTES` at up to 26 Mbit/s.
+ */
+export const MAX_CAMERA_VIDEO_SECONDS = 60;
+
 export interface ImageSize {
   width: number;
   height: number;

@@ -90,6 +90,15 @@ describe("pickers", () => {
 });
 
 describe("camera", () => {
+  test("limits a video to 60 seconds, so that it fits in 200 MB", async () => {
+    cameraPermission.mockResolvedValue({ granted: true });
+    camera.mockResolvedValue({ canceled: true, assets: null });
+
+    await media.pickVideo("camera");
+
+    expect(camera).toHaveBeenCalledWith(expect.objectContaining({ videoMaxDuration: 60 }));
+  });
+
   test("does not open when the permission is denied", async () => {
     cameraPermission.mockResolvedValue({ granted: false, status: "denied" });
 

@@ -9,7 +9,7 @@ import {
 import { Asset, requestPermissionsAsync } from "expo-media-library";
 import get from "lodash/get";
 
-import { getStoredPhotoSize } from "@/domain/attachmentLimits";
+import { getStoredPhotoSize, MAX_CAMERA_VIDEO_SECONDS } from "@/domain/attachmentLimits";
 import { AppError } from "@/domain/errors";
 
 import type { Media, MediaAdapters, MediaSource } from "./types";
@@ -51,7 +51,10 @@ const deviceMedia: Media = {
   },
 
   async pickVideo(source) {
-    const [asset] = await pickAssets(source, { mediaTypes: "videos" });
+    const [asset] = await pickAssets(source, {
+      mediaTypes: "videos",
+      ...(source === "camera" && { videoMaxDuration: MAX_CAMERA_VIDEO_SECONDS }),
+    });
     if (!asset) return null;
     return {
       ...toPickedFile(asset.uri),

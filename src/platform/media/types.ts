@@ -12,7 +12,7 @@ export interface PickedVideo extends PickedFile {
 export interface Media {
   /** Returns none when the user cancels. Some Android pickers ignore `maxCount`. */
   pickPhotos(source: MediaSource, maxCount: number): Promise<PickedFile[]>;
-  /** Returns null when the user cancels. */
+  /** Returns null when the user cancels. The camera stops at `MAX_CAMERA_VIDEO_SECONDS`. */
   pickVideo(source: MediaSource): Promise<PickedVideo | null>;
   /**
    * Writes an upright JPEG of `getStoredPhotoSize`, without the metadata of `uri`, into the cache

@@ -14,7 +14,7 @@ import {
   type AttachmentType,
   type OwnerType,
 } from "@/domain/attachment";
-import { getRemainingCount } from "@/domain/attachmentLimits";
+import { getRemainingCount, MAX_CAMERA_VIDEO_SECONDS } from "@/domain/attachmentLimits";
 import { useQuery } from "@/hooks/useQuery";
 import { isMember } from "@/services/membership/isMember";
 import { useTheme } from "@/theme/ThemeProvider";
@@ -36,7 +36,7 @@ const TILES = {
 
 const CAMERA_ACTIONS = {
   photo: { icon: "camera-outline", label: "Take a photo" },
-  video: { icon: "videocam-outline", label: "Record a video" },
+  video: { icon: "videocam-outline", label: "Record a video", description: `Up to ${MAX_CAMERA_VIDEO_SECONDS} seconds` },
 } as const;
 
 interface AttachmentEditorProps {
@@ -78,6 +78,7 @@ export function AttachmentEditor({
     else setOpenSheet(type);
   }
 
+  /** A draft is saved at once, which deletes the file. A check-in's removal applies on Save. */
   async function confirmRemoval(file: AttachmentFile, title: string): Promise<void> {
     const isConfirmed = await confirm({
       title: "Remove from this letter?",
@@ -110,7 +111,7 @@ export function AttachmentEditor({
       {omissions && <Notice tone="warning" {...omissions} />}
       <EditablePhotos
         photos={attachments.filter((file) => file.type === "photo")}
-        onRemove={(photo) => updateFiles([], photo)}
+        onRemove={isLetter ? confirmRemoval : (photo) => updateFiles([], photo)}
         addButton={
           !isLetter &&
           remainingCount > 0 && (

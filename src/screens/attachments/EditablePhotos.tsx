@@ -12,7 +12,7 @@ import { PhotoViewer } from "./PhotoViewer";
 
 interface EditablePhotosProps {
   photos: AttachmentFile[];
-  onRemove: (photo: AttachmentFile) => unknown;
+  onRemove: (photo: AttachmentFile, title: string) => unknown;
   /** A square control after the last photo. */
   addButton?: ReactNode;
 }
@@ -40,7 +40,7 @@ export function EditablePhotos({ photos, onRemove, addButton }: EditablePhotosPr
           <PressableScale
             role="button"
             label={`Remove photo ${index + 1}`}
-            onPress={() => onRemove(photo)}
+            onPress={() => onRemove(photo, `Photo ${index + 1} of ${photos.length}`)}
             style={styles.removeButton}
           >
             <View
