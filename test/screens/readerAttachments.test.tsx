@@ -27,13 +27,22 @@ async function renderReader(types: AttachmentType[], { areFilesMissing = false }
 }
 
 describe("photos", () => {
-  test("decodes a thumbnail at its displayed size, without a disk cache", async () => {
+  test("downscales a thumbnail while decoding, without a disk cache", async () => {
     await renderReader(["photo"]);
 
     expect(screen.getByTestId("photo-thumbnail").props).toMatchObject({
       allowDownscaling: true,
       enforceEarlyResizing: true,
       cachePolicy: "none",
+    });
+  });
+
+  test("lays an iOS thumbnail out at twice the size of its cell", async () => {
+    await renderReader(["photo"]);
+
+    expect(screen.getByTestId("photo-thumbnail")).toHaveStyle({
+      width: "200%",
+      transform: [{ scale: 0.5 }],
     });
   });
 

@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
@@ -10,7 +10,7 @@ import { SPACING } from "@/theme/tokens";
 
 interface PhotoProps {
   photo: AttachmentFile;
-  /** A thumbnail is cropped and decoded at the size of its view. `full` keeps every pixel. */
+  /** A thumbnail is cropped, and downscaled while it is decoded. `full` keeps every pixel. */
   variant: "thumbnail" | "full";
   onLoad?: (aspectRatio: number) => void;
 }
@@ -51,11 +51,21 @@ export function Photo({ photo, variant, onLoad }: PhotoProps) {
       accessibilityLabel=""
       onLoad={({ source }) => onLoad?.(source.width / source.height)}
       onError={() => setFailedPhotoId(photo.id)}
-      style={StyleSheet.absoluteFill}
+      style={isThumbnail && Platform.OS === "ios" ? styles.oversampled : StyleSheet.absoluteFill}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  // iOS decodes to fit inside the view, and `cover` then enlarges a portrait photo in a wide cell
+  // 2.7 times. The view is laid out at twice the cell's size and scaled back to keep it sharp.
+  oversampled: {
+    position: "absolute",
+    top: "-50%",
+    left: "-50%",
+    width: "200%",
+    height: "200%",
+    transform: [{ scale: 0.5 }],
+  },
   placeholder: { alignItems: "center", justifyContent: "center", gap: SPACING.xs },
 });
