@@ -36,7 +36,11 @@ const TILES = {
 
 const CAMERA_ACTIONS = {
   photo: { icon: "camera-outline", label: "Take a photo" },
-  video: { icon: "videocam-outline", label: "Record a video", description: `Up to ${MAX_CAMERA_VIDEO_SECONDS} seconds` },
+  video: {
+    icon: "videocam-outline",
+    label: "Record a video",
+    description: `Up to ${MAX_CAMERA_VIDEO_SECONDS} seconds`,
+  },
 } as const;
 
 interface AttachmentEditorProps {
@@ -66,6 +70,8 @@ export function AttachmentEditor({
   const isLetter = ownerType === "letter";
   const remainingCount = getRemainingCount(form, membership.data === true);
   const isLocked = (type: AttachmentType) => type !== "photo" && membership.data === false;
+  // No-break spaces keep the count on one line at large text sizes.
+  const countText = `${attachments.length}\u00a0of\u00a0${attachments.length + remainingCount}`;
   const isBusy = pick.isRunning || openSheet === "audio";
 
   const reportBusy = useEffectEvent(onBusyChange);
@@ -91,24 +97,7 @@ export function AttachmentEditor({
 
   return (
     <View style={styles.section}>
-      <SectionLabel>
-        {`${isLetter ? "Attachments" : "Photos"} · ${attachments.length} of ${attachments.length + remainingCount}`}
-      </SectionLabel>
-      {isLetter && (
-        <View style={styles.tiles}>
-          {ATTACHMENT_TYPES.map((type) => (
-            <AddTile
-              key={type}
-              {...TILES[type]}
-              isLocked={isLocked(type)}
-              disabled={pick.isRunning || (remainingCount === 0 && !isLocked(type))}
-              onPress={() => handleAdd(type)}
-            />
-          ))}
-        </View>
-      )}
-      {pick.isRunning && <AddProgress progress={progress} />}
-      {omissions && <Notice tone="warning" {...omissions} />}
+      <SectionLabel>{`${isLetter ? "Attachments" : "Photos"} · ${countText}`}</SectionLabel>
       <EditablePhotos
         photos={attachments.filter((file) => file.type === "photo")}
         onRemove={isLetter ? confirmRemoval : (photo) => updateFiles([], photo)}
@@ -125,6 +114,22 @@ export function AttachmentEditor({
         }
       />
       <AttachmentList attachments={attachments} onRemove={confirmRemoval} />
+      {pick.isRunning && <AddProgress progress={progress} />}
+      {omissions && <Notice tone="warning" {...omissions} />}
+      {/* Last, so that an added item appears at their position and not below the viewport. */}
+      {isLetter && (
+        <View style={styles.tiles}>
+          {ATTACHMENT_TYPES.map((type) => (
+            <AddTile
+              key={type}
+              {...TILES[type]}
+              isLocked={isLocked(type)}
+              disabled={pick.isRunning || (remainingCount === 0 && !isLocked(type))}
+              onPress={() => handleAdd(type)}
+            />
+          ))}
+        </View>
+      )}
       {(openSheet === "photo" || openSheet === "video") && (
         <ActionSheet
           visible

@@ -108,8 +108,8 @@ function FileSummary({ icon, title, details, isPrimary = false }: FileSummaryPro
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.md, paddingEnd: SPACING.sm, gap: SPACING.xs },
-  inlineCard: { flexDirection: "row", alignItems: "center" },
+  card: { padding: SPACING.md, gap: SPACING.xs },
+  inlineCard: { flexDirection: "row", alignItems: "center", paddingEnd: SPACING.sm },
   content: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   fill: { flex: 1 },
   actions: { flexDirection: "row", justifyContent: "flex-end" },

@@ -29,7 +29,13 @@ export function ViewerFrame({ title, onClose, headerActions, footer, children }:
       >
         <View style={[styles.bar, styles.header]}>
           <IconButton icon="close-outline" label="Close" onPress={onClose} />
-          <AppText variant="button" numberOfLines={1} aria-live="polite" style={styles.title}>
+          <AppText
+            variant="button"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.5}
+            aria-live="polite"
+            style={styles.title}
+          >
             {title}
           </AppText>
           {headerActions}
