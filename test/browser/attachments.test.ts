@@ -42,6 +42,19 @@ async function createRotatedPhoto(page: Page): Promise<Buffer> {
   ]);
 }
 
+/** Moves two touch points vertically, about the centre of the 390 x 844 viewport. */
+async function performPinch(page: Page, distances: { startDistance: number; endDistance: number }) {
+  const session = await page.context().newCDPSession(page);
+  const { startDistance, endDistance } = distances;
+  for (let distance = startDistance; distance <= endDistance; distance += 20) {
+    await session.send("Input.dispatchTouchEvent", {
+      type: distance === startDistance ? "touchStart" : "touchMove",
+      touchPoints: [-1, 1].map((sign, id) => ({ id, x: 195, y: 422 + (sign * distance) / 2 })),
+    });
+  }
+  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+}
+
 test("records a voice note, seals it, and plays it when the letter opens", async () => {
   const { page, errors, remoteRequestUrls } = await openCompose();
   await subscribeFromCompose(page);
@@ -101,5 +114,17 @@ test("zooms a photo on a double tap", async () => {
     (element) => element && element.getBoundingClientRect().width > 2 * window.innerWidth,
     await image.elementHandle(),
   );
+  expect((await image.boundingBox())?.width).toBeGreaterThan(780);
+});
+
+test("zooms a photo on a pinch", async () => {
+  const { page } = await openCompose();
+  await attachPhotos(page, getSamplePhotos(2));
+  await clickButton(page, "View photo 1 of 2");
+  const image = page.getByRole("dialog").locator("img").first();
+  await image.hover();
+
+  await performPinch(page, { startDistance: 40, endDistance: 280 });
+
   expect((await image.boundingBox())?.width).toBeGreaterThan(780);
 });

@@ -45,9 +45,33 @@ export const attachmentsScenes: Scene[] = [
     await attachPhotos(page, [...getSamplePhotos(3), Buffer.from("not a photo")]);
     await scrollToButton(page, /^Remove photo 3/);
   }),
+  createComposeScene("photo-removal", async (page) => {
+    await attachPhotos(page, getSamplePhotos(3));
+    await clickButton(page, "Remove photo 2");
+  }),
+  createComposeScene("photo-low-storage", async (page) => {
+    await page.evaluate("void (navigator.storage.estimate = async () => ({}))");
+    await clickButton(page, "Add photo");
+    await clickButton(page, "Choose from library");
+  }),
+  createComposeScene("photo-adding", async (page) => {
+    await clickButton(page, "Add photo");
+    const chooser = page.waitForEvent("filechooser");
+    await clickButton(page, "Choose from library");
+    await chooser;
+    await page.getByRole("progressbar").evaluate((bar) => bar.scrollIntoView());
+  }),
   createComposeScene("photo-viewer", async (page) => {
     await attachPhotos(page, getSamplePhotos(3));
     await clickButton(page, "View photo 2 of 3");
+  }),
+  createComposeScene("recorder-denied", async (page) => {
+    await subscribeFromCompose(page);
+    await page.evaluate(
+      "void (navigator.mediaDevices.getUserMedia = () => Promise.reject({ name: 'NotAllowedError' }))",
+    );
+    await clickButton(page, "Add audio");
+    await clickButton(page, "Start recording");
   }),
   createComposeScene("recorder-recording", async (page) => {
     await subscribeFromCompose(page);
@@ -57,6 +81,10 @@ export const attachmentsScenes: Scene[] = [
     await subscribeFromCompose(page);
     await startRecording(page);
     await clickButton(page, "Stop recording");
+  }),
+  createComposeScene("video-sources", async (page) => {
+    await subscribeFromCompose(page);
+    await clickButton(page, "Add video");
   }),
   createComposeScene("video-viewer", async (page) => {
     await subscribeFromCompose(page);
@@ -72,5 +100,11 @@ export const attachmentsScenes: Scene[] = [
     await sealAndOpen(page, "The first winter");
     await clickButton(page, "Play Voice note");
     await scrollToButton(page, /^Share: Lease/);
+  }),
+  createComposeScene("reader-missing-files", async (page) => {
+    await attachEveryType(page);
+    await page.evaluate(() => caches.delete("preview-files"));
+    await sealAndOpen(page, "The first winter");
+    await page.getByText(/^Lease/).evaluate((title) => title.scrollIntoView());
   }),
 ];

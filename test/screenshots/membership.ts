@@ -23,7 +23,7 @@ async function openWithStoreState(preview: PreviewPage, state: object): Promise<
   await preview.goto("/membership");
 }
 
-/** The slow mode would answer between two captures, so this call never answers. */
+/** The slow mode would resolve between two captures, so this call never resolves. */
 async function openWithStalledCall({ page }: PreviewPage, methodName: string): Promise<void> {
   await page.evaluate(`void (devBilling.${methodName} = () => new Promise(() => {}))`);
   await page.getByRole("button", { name: /Open menu/ }).click();
@@ -50,6 +50,12 @@ const SCENES: Record<string, Scene["prepare"]> = {
     await becomeMember(preview);
     await preview.advanceDays(367);
     await openWithStoreState(preview, { mode: "unreachable" });
+  },
+  "membership-unconfirmed": async (preview) => {
+    await becomeMember(preview);
+    await setStoreState(preview, { mode: "unreachable" });
+    await preview.advanceDays(370);
+    await preview.goto("/membership");
   },
   "membership-lapsed": async (preview) => {
     await becomeMember(preview);
