@@ -127,7 +127,7 @@ export function createFakeBilling(clock: Clock) {
       return readEntitlement();
     },
     async getEntitlement() {
-      // Read before the delay, so a slow answer can be out of date when it arrives.
+      // Read before the delay, so a slow response can be out of date when it arrives.
       const entitlement = readEntitlement();
       await simulateNetwork();
       return entitlement;

@@ -24,9 +24,9 @@ test.each([
   ["no expiry", null],
   ["a past expiry", "2027-01-01T00:00:00.000Z"],
 ])("stores the time of the check as expiresAt when the store reports %s", (_name, expiresAt) => {
-  const answer = { status: "subscribed", productId: "monthly", expiresAt } as const;
+  const response = { status: "subscribed", productId: "monthly", expiresAt } as const;
 
-  expect(applyStoreEntitlement(null, answer, NOW)).toMatchObject({ expiresAt: NOW });
+  expect(applyStoreEntitlement(null, response, NOW)).toMatchObject({ expiresAt: NOW });
 });
 
 test("grants nothing for a pending purchase", () => {

@@ -18,7 +18,7 @@ export type MembershipStatus =
   | { type: "free" }
   | { type: "member"; periodEndsAt: Instant | null }
   | { type: "offlineGrace"; graceEndsAt: Instant }
-  /** The grace period ended before the store answered. */
+  /** The grace period ended before the store responded. */
   | { type: "unconfirmed" }
   | { type: "lapsed" };
 
@@ -32,18 +32,19 @@ export function isMembershipActive(entitlement: Entitlement | null, now: Date): 
   return now.getTime() <= getExpiryTime(entitlement) + OFFLINE_GRACE_MS;
 }
 
-/** Returns the entitlement to store after the store's answer, or null when nothing changes. */
+/** Returns the entitlement to store after the store's response, or null when nothing changes. */
 export function applyStoreEntitlement(
   stored: Entitlement | null,
-  answer: StoreEntitlement,
+  response: StoreEntitlement,
   now: Instant,
 ): Entitlement | null {
-  if (answer.status !== "subscribed") {
+  if (response.status !== "subscribed") {
     return stored?.isMember ? { ...stored, isMember: false, lastCheckedAt: now } : null;
   }
   // Google Play reports no expiry, and the App Store reports a past one while it retries a payment.
-  const expiresAt = answer.expiresAt !== null && answer.expiresAt > now ? answer.expiresAt : now;
-  return { isMember: true, productId: answer.productId, expiresAt, lastCheckedAt: now };
+  const expiresAt =
+    response.expiresAt !== null && response.expiresAt > now ? response.expiresAt : now;
+  return { isMember: true, productId: response.productId, expiresAt, lastCheckedAt: now };
 }
 
 export function getMembershipStatus(

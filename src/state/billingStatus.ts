@@ -11,7 +11,7 @@ export function resetBillingStatus(): void {
   useBillingStatus.setState(INITIAL_STATUS);
 }
 
-export function recordStoreAnswer({ status }: RestoreResult): void {
+export function recordStoreResponse({ status }: RestoreResult): void {
   if (status === "cancelled") return;
   useBillingStatus.setState(({ isPurchasePending }) => ({
     hasLastCheckFailed: false,

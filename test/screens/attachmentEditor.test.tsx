@@ -34,7 +34,7 @@ test.each([
   expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
 });
 
-test("says which part of a selection was left out", async () => {
+test("shows the count of omitted photos", async () => {
   const app = await renderApp({ url: "/compose" });
   await app.media.queuePhotos([new Uint8Array(1), new Uint8Array(0)]);
 
@@ -106,7 +106,7 @@ test("adds a member's video with its duration and size", async () => {
   expect(screen.getByText("1:15 · 4 KB")).toBeOnTheScreen();
 });
 
-test("tells a member that a file is over 200 MB", async () => {
+test("shows an error for a file over 200 MB", async () => {
   const app = await renderDraftWith(await launchAsMember(), []);
   await app.documents.queuePick("Big.zip", new Uint8Array(1), { sizeBytes: 214_000_000 });
 

@@ -170,7 +170,7 @@ test("checks the store again on return to the foreground", async () => {
   expect(screen.getByText("Your membership has ended")).toBeOnTheScreen();
 });
 
-test("says so when there is no purchase to restore", async () => {
+test("shows a message when there is no purchase to restore", async () => {
   await renderMembership();
 
   await press("Restore purchases");

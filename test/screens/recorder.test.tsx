@@ -17,7 +17,7 @@ async function openRecorder() {
   return app;
 }
 
-async function recordFor(durationSec: number) {
+async function recordAudioFor(durationSec: number) {
   const app = await openRecorder();
   await press("Start recording");
   app.playback.microphone.durationSec = durationSec;
@@ -37,19 +37,19 @@ async function pressRecordAgain(): Promise<void> {
 }
 
 test("shows the elapsed time", async () => {
-  await recordFor(65);
+  await recordAudioFor(65);
 
   expect(screen.getByText("1:05")).toBeOnTheScreen();
 });
 
 test("counts down the last minute", async () => {
-  await recordFor(1770);
+  await recordAudioFor(1770);
 
   expect(screen.getByText("0:30 left")).toBeOnTheScreen();
 });
 
 test("stops and keeps a recording at 30 minutes", async () => {
-  const app = await recordFor(1800.1);
+  const app = await recordAudioFor(1800.1);
 
   expect(screen.getByText(/stopped at 30 minutes/)).toBeOnTheScreen();
   expect(app.playback.microphone.isRecording).toBe(false);
@@ -57,7 +57,7 @@ test("stops and keeps a recording at 30 minutes", async () => {
 });
 
 test("stops and keeps a recording when a call arrives", async () => {
-  const app = await recordFor(42);
+  const app = await recordAudioFor(42);
 
   app.playback.microphone.isRecording = false;
   await advanceTimers(STATUS_WAIT_MS);
@@ -67,7 +67,7 @@ test("stops and keeps a recording when a call arrives", async () => {
 });
 
 test("stores a recording in the draft on entering the background, without a timer", async () => {
-  const app = await recordFor(42);
+  const app = await recordAudioFor(42);
 
   await setAppState("background");
 
@@ -76,7 +76,7 @@ test("stores a recording in the draft on entering the background, without a time
 });
 
 test("keeps recording while the app is only inactive", async () => {
-  const app = await recordFor(42);
+  const app = await recordAudioFor(42);
 
   await setAppState("inactive");
 
@@ -84,7 +84,7 @@ test("keeps recording while the app is only inactive", async () => {
 });
 
 test("keeps a recording when the sheet is closed during it", async () => {
-  const app = await recordFor(42);
+  const app = await recordAudioFor(42);
 
   await press("Close");
 
@@ -93,7 +93,7 @@ test("keeps a recording when the sheet is closed during it", async () => {
 });
 
 test("keeps a recording when the membership ends during it", async () => {
-  const app = await recordFor(42);
+  const app = await recordAudioFor(42);
   act(() => app.billing.endSubscription());
   await advanceTimers();
 
@@ -103,7 +103,7 @@ test("keeps a recording when the membership ends during it", async () => {
 });
 
 test("plays a recording in the sheet", async () => {
-  const app = await recordFor(42);
+  const app = await recordAudioFor(42);
   await press("Stop recording");
 
   await press("Play Your recording");
@@ -111,8 +111,8 @@ test("plays a recording in the sheet", async () => {
   expect(app.playback.playingAudio).toHaveLength(1);
 });
 
-test("replaces the earlier take and its file", async () => {
-  const app = await recordFor(42);
+test("replaces the earlier recording and its file", async () => {
+  const app = await recordAudioFor(42);
   await pressRecordAgain();
 
   app.playback.microphone.durationSec = 7;
@@ -122,8 +122,8 @@ test("replaces the earlier take and its file", async () => {
   expect(listFiles(app, "documents")).toHaveLength(1);
 });
 
-test("keeps the earlier take when the next one cannot start", async () => {
-  const app = await recordFor(42);
+test("keeps the earlier recording when the next one cannot start", async () => {
+  const app = await recordAudioFor(42);
   jest
     .spyOn(app.playback, "startRecording")
     .mockRejectedValue(new AppError("RECORDING_UNAVAILABLE", "busy"));

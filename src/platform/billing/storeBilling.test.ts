@@ -85,7 +85,7 @@ test("grants a paid purchase whose acknowledgement fails, and retries on the nex
   warn.mockRestore();
 });
 
-test("reports unreachable instead of not subscribed when the empty answer is from a cache", async () => {
+test("reports unreachable instead of not subscribed when the empty response is from a cache", async () => {
   const { store, billing } = createStore([]);
   store.getProducts.mockRejectedValue(buildNativeError("ERR_STORE_UNREACHABLE"));
 

@@ -76,7 +76,7 @@ async function processPurchases(
 
 async function queryEntitlement(store: StoreBillingModule): Promise<StoreEntitlement> {
   const entitlement = await processPurchases(store, await store.getPurchases());
-  // Offline, both stores answer from a cache that lacks the latest renewal. The product request
+  // Offline, both stores respond from a cache that lacks the latest renewal. The product request
   // then rejects, so the stored entitlement keeps its three days of grace.
   if (entitlement.status === "notSubscribed") await store.getProducts(ALL_PRODUCT_IDS);
   return entitlement;

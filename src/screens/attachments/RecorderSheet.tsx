@@ -35,12 +35,12 @@ interface RecorderSheetProps {
 export function RecorderSheet({ form, onRecorded, onClose }: RecorderSheetProps) {
   const { system } = useAdapters();
   const confirm = useConfirm();
-  const { phase, meter, take, error, startRecording, stopRecording } = useRecorder(
+  const { phase, meter, lastResult, error, startRecording, stopRecording } = useRecorder(
     form,
     onRecorded,
   );
   const [isClosing, setIsClosing] = useState(false);
-  const reviewedTake = phase === "idle" ? take : null;
+  const reviewedResult = phase === "idle" ? lastResult : null;
 
   // The sheet stays until the recording is in the form, and stays open to show a failure.
   const finishClosing = useEffectEvent(onClose);
@@ -55,13 +55,13 @@ export function RecorderSheet({ form, onRecorded, onClose }: RecorderSheetProps)
     stopRecording("requested");
   }
 
-  function startTake(): void {
+  function handleStart(): void {
     setIsClosing(false);
     system.playHaptic("selection");
     void startRecording();
   }
 
-  async function confirmRetake(): Promise<void> {
+  async function confirmReplacement(): Promise<void> {
     pauseAudio();
     const isConfirmed = await confirm({
       title: "Record again?",
@@ -69,7 +69,7 @@ export function RecorderSheet({ form, onRecorded, onClose }: RecorderSheetProps)
       confirmLabel: "Replace",
       isDestructive: true,
     });
-    if (isConfirmed) startTake();
+    if (isConfirmed) handleStart();
   }
 
   useScreenBlur(closeSheet);
@@ -80,9 +80,9 @@ export function RecorderSheet({ form, onRecorded, onClose }: RecorderSheetProps)
       title="Record your voice"
       onClose={closeSheet}
       footer={
-        reviewedTake && (
+        reviewedResult && (
           <FooterActions>
-            <Button variant="secondary" label="Record again" onPress={confirmRetake} />
+            <Button variant="secondary" label="Record again" onPress={confirmReplacement} />
             <Button label="Done" onPress={closeSheet} />
           </FooterActions>
         )
@@ -99,25 +99,25 @@ export function RecorderSheet({ form, onRecorded, onClose }: RecorderSheetProps)
           }
         />
       )}
-      {reviewedTake ? (
+      {reviewedResult ? (
         <>
           <View style={styles.player}>
             <AudioPlayer
-              key={reviewedTake.file.id}
-              file={reviewedTake.file}
+              key={reviewedResult.file.id}
+              file={reviewedResult.file}
               title="Your recording"
             />
           </View>
           <Notice
-            tone={reviewedTake.stopReason === "requested" ? "success" : "warning"}
-            message={STOP_MESSAGES[reviewedTake.stopReason]}
+            tone={reviewedResult.stopReason === "requested" ? "success" : "warning"}
+            message={STOP_MESSAGES[reviewedResult.stopReason]}
           />
         </>
       ) : (
         <RecorderControls
           phase={phase}
           meter={meter}
-          onStart={startTake}
+          onStart={handleStart}
           onStop={() => stopRecording("requested")}
         />
       )}

@@ -24,7 +24,7 @@ const EMPTY_METER: Meter = { durationSec: 0, levels: [] };
 
 /**
  * Runs one recording at a time. However it ends, `onRecorded` receives it at once, with the
- * earlier take that it replaces.
+ * earlier recording that it replaces.
  */
 export function useRecorder(
   form: AttachmentForm,
@@ -34,7 +34,7 @@ export function useRecorder(
   const { playback } = useAdapters();
   const [phase, setPhase] = useState<"idle" | "starting" | "recording" | "stopping">("idle");
   const [meter, setMeter] = useState(EMPTY_METER);
-  const [take, setTake] = useState<Awaited<Recording["result"]> | null>(null);
+  const [lastResult, setLastResult] = useState<Awaited<Recording["result"]> | null>(null);
   const [error, setError] = useState<Error | null>(null);
   const recordingRef = useRef<Recording | null>(null);
   const isStopRequestedRef = useRef(false);
@@ -45,7 +45,7 @@ export function useRecorder(
   }
 
   async function startRecording(): Promise<void> {
-    const replacedFile = take?.file ?? null;
+    const replacedFile = lastResult?.file ?? null;
     const attachments = form.attachments.filter((file) => file.id !== replacedFile?.id);
     isStopRequestedRef.current = false;
     setError(null);
@@ -59,7 +59,7 @@ export function useRecorder(
 
       const result = await recording.result;
       onRecorded(result.file, replacedFile);
-      setTake(result);
+      setLastResult(result);
     } catch (recordingError) {
       setError(toError(recordingError));
     } finally {
@@ -80,5 +80,5 @@ export function useRecorder(
     if (status === "background" && recordingRef.current) stopRecording("interrupted");
   });
 
-  return { phase, meter, take, error, startRecording, stopRecording };
+  return { phase, meter, lastResult, error, startRecording, stopRecording };
 }

@@ -81,11 +81,11 @@ interface StatusCardProps {
 
 export function StatusCard({ status, isPurchasePending }: StatusCardProps) {
   const { overline, color, title, message } = getStatusText(status, isPurchasePending);
-  const hasRoomForIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
+  const isIllustrationVisible = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
 
   return (
     <Card style={styles.card}>
-      {hasRoomForIllustration && <MediaEnvelope />}
+      {isIllustrationVisible && <MediaEnvelope />}
       <View aria-live="polite" style={styles.text}>
         <AppText variant="overline" color={color} align="center">
           {overline}

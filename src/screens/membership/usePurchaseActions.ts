@@ -6,7 +6,7 @@ import { useAction } from "@/hooks/useAction";
 import { useServiceContext } from "@/hooks/useServiceContext";
 import { useAdapters } from "@/platform/AdaptersContext";
 import { purchaseMembership, restorePurchases } from "@/services/membership/membership";
-import { recordStoreAnswer, resetBillingStatus } from "@/state/billingStatus";
+import { recordStoreResponse, resetBillingStatus } from "@/state/billingStatus";
 
 const RESTORE_MESSAGES = {
   subscribed: "Your membership is restored.",
@@ -25,7 +25,7 @@ export function usePurchaseActions() {
     setPurchaseErrorMessage(null);
     try {
       const result = await purchaseMembership(context, productId);
-      recordStoreAnswer(result);
+      recordStoreResponse(result);
       if (result.status === "subscribed") system.playHaptic("success");
     } catch (error) {
       if (!(error instanceof AppError)) throw error;
@@ -39,7 +39,7 @@ export function usePurchaseActions() {
     if (result.status === "cancelled") return;
     // A restore is a full sync, so it also clears a request that was declined.
     resetBillingStatus();
-    recordStoreAnswer(result);
+    recordStoreResponse(result);
     showToast(RESTORE_MESSAGES[result.status]);
   });
 

@@ -76,7 +76,7 @@ test("refuses before the picker opens when storage is low", async () => {
 });
 
 describe("limits", () => {
-  test("leaves out the photos beyond a non-member's ninth", async () => {
+  test("omits the photos beyond a non-member's ninth", async () => {
     const context = await launchServices();
     await context.media.queuePhotos(3);
 

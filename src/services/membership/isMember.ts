@@ -3,7 +3,7 @@ import { isMembershipActive } from "@/domain/entitlement";
 
 import type { ServiceContext } from "../context";
 
-/** Answers from the stored entitlement, without waiting for the store. */
+/** Reads the stored entitlement, without waiting for the store. */
 export async function isMember(context: ServiceContext): Promise<boolean> {
   return isMembershipActive(await context.database.read(readEntitlement), context.clock.now());
 }

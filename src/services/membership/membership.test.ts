@@ -7,7 +7,7 @@ import { createTestDevice, launchServices } from "../../../test/support/testDevi
 
 afterEach(() => jest.useRealTimers());
 
-test("keeps a purchase when an earlier, slow check answers after it", async () => {
+test("keeps a purchase when an earlier, slow check resolves after it", async () => {
   const context = await launchServices();
   jest.useFakeTimers();
   context.billing.state.mode = "slow";
@@ -21,7 +21,7 @@ test("keeps a purchase when an earlier, slow check answers after it", async () =
   expect(await isMember(context)).toBe(true);
 });
 
-test("ends the membership at once when the store answers not subscribed", async () => {
+test("ends the membership at once when the store reports not subscribed", async () => {
   const context = await launchServices();
   await purchaseMembership(context, PRODUCT_IDS.yearly);
   context.billing.endSubscription();

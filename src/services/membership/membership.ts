@@ -10,8 +10,8 @@ import {
 
 import { getCurrentTime, type ServiceContext } from "../context";
 
-// Answers arrive out of order. A check is numbered when it starts, and a purchase or a restore
-// when it ends, so a slow check never overwrites a later answer.
+// Responses arrive out of order. A check is numbered when it starts, and a purchase or a restore
+// when it ends, so a slow check never overwrites a later response.
 let lastIssuedSequence = 0;
 let lastStoredSequence = 0;
 
@@ -20,16 +20,16 @@ function issueSequence(): number {
   return lastIssuedSequence;
 }
 
-async function storeAnswer(
+async function saveStoreResponse(
   context: ServiceContext,
-  answer: StoreEntitlement,
+  response: StoreEntitlement,
   sequence: number,
 ): Promise<void> {
   if (sequence < lastStoredSequence) return;
   lastStoredSequence = sequence;
   await context.database.write(async (sql) => {
     const { now } = getCurrentTime(context);
-    const entitlement = applyStoreEntitlement(await readEntitlement(sql), answer, now);
+    const entitlement = applyStoreEntitlement(await readEntitlement(sql), response, now);
     if (entitlement) await writeEntitlement(sql, entitlement);
   });
 }
@@ -42,12 +42,12 @@ export async function listProducts(context: ServiceContext): Promise<Product[]> 
   return sortProducts(await context.billing.getProducts());
 }
 
-/** Asks the store and stores its answer. A failure leaves the stored entitlement unchanged. */
+/** Queries the store and saves its response. A failure leaves the stored entitlement unchanged. */
 export async function refreshEntitlement(context: ServiceContext): Promise<StoreEntitlement> {
   const sequence = issueSequence();
-  const answer = await context.billing.getEntitlement();
-  await storeAnswer(context, answer, sequence);
-  return answer;
+  const response = await context.billing.getEntitlement();
+  await saveStoreResponse(context, response, sequence);
+  return response;
 }
 
 export async function purchaseMembership(
@@ -55,12 +55,12 @@ export async function purchaseMembership(
   productId: string,
 ): Promise<PurchaseResult> {
   const result = await context.billing.purchase(productId);
-  if (result.status === "subscribed") await storeAnswer(context, result, issueSequence());
+  if (result.status === "subscribed") await saveStoreResponse(context, result, issueSequence());
   return result;
 }
 
 export async function restorePurchases(context: ServiceContext): Promise<RestoreResult> {
   const result = await context.billing.restore();
-  if (result.status !== "cancelled") await storeAnswer(context, result, issueSequence());
+  if (result.status !== "cancelled") await saveStoreResponse(context, result, issueSequence());
   return result;
 }
