@@ -13,6 +13,7 @@ import { useQuery } from "@/hooks/useQuery";
 import { useServiceContext } from "@/hooks/useServiceContext";
 import { getStoredEntitlement } from "@/services/membership/membership";
 import { useBillingStatus } from "@/state/billingStatus";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 import { BenefitList } from "./BenefitList";
 import { PlanPicker } from "./PlanPicker";
@@ -43,12 +44,15 @@ function Membership({ isAboveCompose }: { isAboveCompose: boolean }) {
   const isMember = status.type === "member" || status.type === "offlineGrace";
   const selectedProduct = products.data?.find(({ id }) => id === selectedId) ?? products.data?.[0];
 
+  // With large text, a fixed footer and its error would cover the whole of a small screen.
+  const isActionInline = useIsLargeText() && !isMember;
+
   function retryStore(): void {
     products.retry();
     void checkEntitlement();
   }
 
-  function renderFooter() {
+  function renderPrimaryAction() {
     if (isMember) {
       const canReturn = isAboveCompose && router.canGoBack();
       return canReturn && <Button label="Back to your letter" onPress={() => router.back()} />;
@@ -83,7 +87,7 @@ function Membership({ isAboveCompose }: { isAboveCompose: boolean }) {
           title="Membership"
         />
       }
-      footer={renderFooter()}
+      footer={isActionInline ? null : renderPrimaryAction()}
     >
       <QueryView query={entitlement}>
         {() => (
@@ -101,6 +105,7 @@ function Membership({ isAboveCompose }: { isAboveCompose: boolean }) {
                 onSelect={setSelectedId}
               />
             )}
+            {isActionInline && renderPrimaryAction()}
             <StoreLinks
               canManage={status.type !== "free" || purchaseErrorMessage !== null}
               restore={restore}
