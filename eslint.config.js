@@ -26,7 +26,7 @@ module.exports = defineConfig([
   { ignores: ["dist", "**/.expo", "**/generated", "ios", "android", "**/expo-env.d.ts"] },
   expoConfig,
   {
-    settings: { "import/resolver": { typescript: true } },
+    settings: { "import/resolver": { typescript: true }, "import/internal-regex": "^@/" },
     rules: {
       // These rules parse every imported package; the type checker reports the same errors.
       "import/namespace": "off",
@@ -74,6 +74,21 @@ module.exports = defineConfig([
     files: ["src/**"],
     ignores: ["**/*.test.*"],
     rules: { "react-hooks/exhaustive-deps": "error" },
+  },
+  {
+    // The WebDAV adapter is the only code that may reach the network.
+    files: ["src/**", "editor/*.ts"],
+    ignores: ["**/*.test.*", "src/platform/cloud/**"],
+    rules: {
+      "no-restricted-globals": ["error", "fetch", "XMLHttpRequest", "WebSocket"],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "ImportDeclaration[source.value=/^(axios|expo.fetch)$/]",
+          message: "Use the Http adapter instead.",
+        },
+      ],
+    },
   },
   { files: ["**/*.js", "**/*.mjs"], languageOptions: { globals: globals.node } },
   { files: ["test/**/*.js"], languageOptions: { globals: globals.jest } },

@@ -28,7 +28,7 @@ export function writeSettings(sql: SqlExecutor, settings: Settings): Promise<voi
   return writeValue(sql, "settings", settingsSchema.parse(settings));
 }
 
-/** Returns null until the store has answered once. */
+/** Returns null until the store has reported a subscription. */
 export async function readEntitlement(sql: SqlExecutor): Promise<Entitlement | null> {
   return entitlementSchema.nullable().parse(await readValue(sql, "entitlement"));
 }
