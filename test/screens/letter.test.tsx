@@ -143,7 +143,8 @@ describe("the reader", () => {
   test("recovers from a failed opening with Try again", async () => {
     const device = await launchWithLetters([{ state: "unlocked", body: "<p>Hello</p>" }]);
     const app = await renderApp({ url: "/review", device });
-    jest.spyOn(app.database, "write").mockRejectedValueOnce(new Error("SQLITE_FULL"));
+    jest.spyOn(app.database, "write").mockRejectedValueOnce(new Error("SQLITE_IOERR"));
+    jest.spyOn(console, "error").mockImplementation();
     await press(/, Unread$/);
 
     await press("Try again");

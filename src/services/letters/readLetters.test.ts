@@ -78,3 +78,25 @@ describe("openLetter", () => {
     expect(secondOpening).toEqual({ ...firstOpening, lastReadAt: "2028-05-01T10:00:00.000Z" });
   });
 });
+
+describe("openLetter on a full disk", () => {
+  async function launchWithFullDisk(state: "unlocked" | "read") {
+    const context = await launchWithLetters([{ id: "a", state, body: "<p>Hello</p>" }]);
+    jest.spyOn(context.database, "write").mockRejectedValue(new Error("database or disk is full"));
+    jest.spyOn(context.fileSystem, "getAvailableBytes").mockResolvedValue(0);
+    jest.spyOn(console, "error").mockImplementation();
+    return context;
+  }
+
+  test("returns a letter that was already read", async () => {
+    const context = await launchWithFullDisk("read");
+
+    expect(await openLetter(context, "a")).toMatchObject({ body: "<p>Hello</p>" });
+  });
+
+  test("rejects an unread letter with STORAGE_FULL", async () => {
+    const context = await launchWithFullDisk("unlocked");
+
+    await expect(openLetter(context, "a")).rejects.toMatchObject({ code: "STORAGE_FULL" });
+  });
+});

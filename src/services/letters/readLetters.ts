@@ -6,6 +6,7 @@ import type { LetterSummary, ReadableLetter } from "@/domain/letter";
 import type { SqlExecutor } from "@/platform/sqlite/types";
 
 import { getCurrentTime, type ServiceContext } from "../context";
+import { assertFreeSpace } from "../storage/freeSpace";
 
 /** The only way from a service to a letter's body and attachments, backup aside. */
 export async function findReadableLetter(
@@ -28,8 +29,7 @@ export function getLetterCounts(context: ServiceContext): Promise<LetterCounts> 
   return context.database.read((sql) => countLetters(sql));
 }
 
-/** Marks an unlocked or read letter as read now, and returns its content. */
-export function openLetter(context: ServiceContext, id: string): Promise<ReadableLetter> {
+function markReadAndGetLetter(context: ServiceContext, id: string): Promise<ReadableLetter> {
   return context.database.write(async (sql) => {
     const { now, today } = getCurrentTime(context);
     await markLetterRead(sql, id, now, today);
@@ -40,4 +40,22 @@ export function openLetter(context: ServiceContext, id: string): Promise<Readabl
     if (!summary) throw new AppError("LETTER_NOT_FOUND", `letter ${id} does not exist`);
     throw new AppError("LETTER_NOT_UNLOCKED", `letter ${id} has state ${summary.state}`);
   });
+}
+
+/**
+ * Marks an unlocked or read letter as read now, and returns its content. If that write fails, as on
+ * a full disk, a letter that was already read still opens, with its previous `lastReadAt`.
+ */
+export async function openLetter(context: ServiceContext, id: string): Promise<ReadableLetter> {
+  try {
+    return await markReadAndGetLetter(context, id);
+  } catch (error) {
+    if (error instanceof AppError) throw error;
+    console.error(error);
+    const letter = await context.database.read((sql) => findReadableLetter(sql, id, "read"));
+    if (letter) return letter;
+    // Reports `STORAGE_FULL` in place of SQLite's own error when that is the cause.
+    await assertFreeSpace(context);
+    throw error;
+  }
 }
