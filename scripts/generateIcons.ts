@@ -13,7 +13,7 @@ import {
 import * as paths from "@/components/envelope/paths";
 import {
   BACKGROUND_GRADIENTS,
-  ENVELOPE_COLORS,
+  ENVELOPE_PALETTES,
   STATIONERY_COLORS,
   WAX_COLORS,
 } from "@/theme/tokens";
@@ -76,10 +76,10 @@ function drawSilhouette(): string {
 
 function drawBackground(): string {
   const radials = [
-    { color: ENVELOPE_COLORS.event.flap, x: 0, y: 0 },
-    { color: ENVELOPE_COLORS.mood.inside, x: 1, y: 0.1 },
+    { color: ENVELOPE_PALETTES.event.flap, x: 0, y: 0 },
+    { color: ENVELOPE_PALETTES.mood.inside, x: 1, y: 0.1 },
     { color: "#B9A9E6", x: 0, y: 1 },
-    { color: ENVELOPE_COLORS.date.inside, x: 1, y: 1 },
+    { color: ENVELOPE_PALETTES.date.inside, x: 1, y: 1 },
   ].map(
     ({ color, x, y }, index) => `
       <radialGradient id="radial${index}" cx="${x}" cy="${y}" r="0.9">

@@ -4,7 +4,7 @@ import Svg, { G } from "react-native-svg";
 
 import type { LetterKind, LetterState } from "@/domain/letter";
 import { useTheme } from "@/theme/ThemeProvider";
-import { ENVELOPE_COLORS } from "@/theme/tokens";
+import { ENVELOPE_PALETTES } from "@/theme/tokens";
 
 import {
   EnvelopeBack,
@@ -43,7 +43,7 @@ export const Envelope = memo(function Envelope({
   reservesFlapSpace = false,
 }: EnvelopeProps) {
   const { shadows } = useTheme();
-  const palette = ENVELOPE_COLORS[state === "draft" ? "draft" : kind];
+  const palette = ENVELOPE_PALETTES[state === "draft" ? "draft" : kind];
   const isSealed = state === "sealed";
   const isThumbnail = width < THUMBNAIL_WIDTH;
   const scale = width / BODY_WIDTH;

@@ -9,6 +9,7 @@ export type LetterKind = (typeof LETTER_KINDS)[number];
 export const LETTER_STATES = ["draft", "sealed", "unlocked", "read"] as const;
 export type LetterState = (typeof LETTER_STATES)[number];
 
+/** The `envelopeColor` of each kind. The theme builds each envelope's palette on it. */
 export const ENVELOPE_COLORS: Record<LetterKind, string> = {
   date: "#C5D8F2",
   mood: "#F6CFD6",

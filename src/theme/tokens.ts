@@ -1,5 +1,6 @@
 import type { TextStyle } from "react-native";
 
+import { ENVELOPE_COLORS } from "@/domain/letter";
 import type { MoodKey } from "@/domain/moods";
 
 export type ColorScheme = "light" | "dark";
@@ -91,10 +92,10 @@ export interface EnvelopePalette {
   inside: string;
 }
 
-export const ENVELOPE_COLORS = {
-  date: { front: "#C5D8F2", flap: "#AFC8EB", inside: "#8FAEDC" },
-  mood: { front: "#F6CFD6", flap: "#F0B9C4", inside: "#E09BAA" },
-  event: { front: "#F5E0B0", flap: "#EED296", inside: "#DBB86E" },
+export const ENVELOPE_PALETTES = {
+  date: { front: ENVELOPE_COLORS.date, flap: "#AFC8EB", inside: "#8FAEDC" },
+  mood: { front: ENVELOPE_COLORS.mood, flap: "#F0B9C4", inside: "#E09BAA" },
+  event: { front: ENVELOPE_COLORS.event, flap: "#EED296", inside: "#DBB86E" },
   draft: { front: "#E9E5EE", flap: "#DAD4E2", inside: "#BDB4CB" },
 } satisfies Record<string, EnvelopePalette>;
 

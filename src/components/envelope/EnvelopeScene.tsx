@@ -5,7 +5,7 @@ import Svg from "react-native-svg";
 
 import type { LetterKind } from "@/domain/letter";
 import { useTheme } from "@/theme/ThemeProvider";
-import { ENVELOPE_COLORS, SPACING } from "@/theme/tokens";
+import { ENVELOPE_PALETTES, SPACING } from "@/theme/tokens";
 
 import { AnimatedPaper } from "./AnimatedPaper";
 import { AnimatedWax } from "./AnimatedWax";
@@ -31,7 +31,7 @@ interface EnvelopeSceneProps {
 export function EnvelopeScene({ kind, title, caption, pose }: EnvelopeSceneProps) {
   const { shadows } = useTheme();
   const windowSize = useWindowDimensions();
-  const palette = ENVELOPE_COLORS[kind];
+  const palette = ENVELOPE_PALETTES[kind];
   const width = Math.min(MAX_ENVELOPE_WIDTH, windowSize.width * 0.76);
   const scale = width / BODY_WIDTH;
   const height = BODY_HEIGHT * scale;

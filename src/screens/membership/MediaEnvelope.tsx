@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewStyle } from "react-native";
 import { Envelope } from "@/components/Envelope";
 import type { IconName } from "@/components/Icon";
 import { useTheme } from "@/theme/ThemeProvider";
-import { ENVELOPE_COLORS, MOOD_COLORS, RADII, STATIONERY_COLORS } from "@/theme/tokens";
+import { ENVELOPE_PALETTES, MOOD_COLORS, RADII, STATIONERY_COLORS } from "@/theme/tokens";
 
 const TILES: { icon: IconName; style: ViewStyle }[] = [
   {
@@ -12,7 +12,7 @@ const TILES: { icon: IconName; style: ViewStyle }[] = [
     style: {
       left: 8,
       top: 18,
-      backgroundColor: ENVELOPE_COLORS.mood.flap,
+      backgroundColor: ENVELOPE_PALETTES.mood.flap,
       transform: [{ rotate: "-14deg" }],
     },
   },
@@ -21,7 +21,7 @@ const TILES: { icon: IconName; style: ViewStyle }[] = [
     style: {
       right: 14,
       top: 2,
-      backgroundColor: ENVELOPE_COLORS.date.flap,
+      backgroundColor: ENVELOPE_PALETTES.date.flap,
       transform: [{ rotate: "12deg" }],
     },
   },
