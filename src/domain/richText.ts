@@ -211,6 +211,11 @@ function getBlockLines(block: RichTextBlock): string[] {
   return [block.spans.map((span) => span.text).join("")];
 }
 
+/** Returns the text of `block`, with one "\n" for each line break and between nested blocks. */
+export function getBlockText(block: RichTextBlock): string {
+  return getBlockLines(block).join("\n");
+}
+
 /** Returns the text of `html`, with one "\n" for each line break and between blocks. */
 export function getPlainText(html: string): string {
   return parseRichText(html).flatMap(getBlockLines).join("\n");

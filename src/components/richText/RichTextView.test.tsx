@@ -39,6 +39,14 @@ test("aligns an Arabic heading to the right", () => {
   expect(screen.getByRole("heading")).toHaveStyle({ textAlign: "right" });
 });
 
+test("puts the markers of an Arabic list on the right", () => {
+  render(<RichTextView html="<ul><li><p>مرحبا</p></li></ul>" />);
+
+  expect(screen.UNSAFE_getByProps({ role: "listitem" }).props.style).toEqual({
+    flexDirection: "row-reverse",
+  });
+});
+
 test("shows escaped markup as text and omits a script", () => {
   render(<RichTextView html={"<p>&lt;b&gt;<script>alert(1)</script></p>"} />);
 

@@ -1,7 +1,13 @@
 import { useMemo } from "react";
 import { StyleSheet, Text, type TextStyle, useWindowDimensions, View } from "react-native";
 
-import { parseRichText, type RichTextBlock, type RichTextSpan } from "@/domain/richText";
+import {
+  getBlockText,
+  parseRichText,
+  type RichTextBlock,
+  type RichTextSpan,
+} from "@/domain/richText";
+import { isRightToLeftText } from "@/domain/textDirection";
 import { useTheme } from "@/theme/ThemeProvider";
 import { type ColorToken, FONT_FAMILIES } from "@/theme/tokens";
 
@@ -10,9 +16,6 @@ import { AppText } from "../AppText";
 // These values and the styles below match editor/page.css, so a letter reads as it was written.
 const BLOCK_GAP = 6;
 const LIST_INDENT = 28;
-
-/** Matches text whose first letter is Hebrew or Arabic. */
-const RIGHT_TO_LEFT_TEXT = /^\P{L}*[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/u;
 
 /** Renders a letter's body as selectable native text. */
 export function RichTextView({ html }: { html: string }) {
@@ -31,14 +34,28 @@ function BlockList({ blocks, color }: { blocks: RichTextBlock[]; color: ColorTok
 
 function Block({ block, color }: { block: RichTextBlock; color: ColorToken }) {
   const { colors } = useTheme();
+  const isRightToLeft = isRightToLeftText(getBlockText(block));
 
   switch (block.type) {
     case "paragraph":
     case "heading":
-      return <TextBlock spans={block.spans} isHeading={block.type === "heading"} color={color} />;
+      return (
+        <TextBlock
+          spans={block.spans}
+          isHeading={block.type === "heading"}
+          isRightToLeft={isRightToLeft}
+          color={color}
+        />
+      );
     case "quote":
       return (
-        <View style={[styles.blocks, styles.quote, { borderColor: colors.accent }]}>
+        <View
+          style={[
+            styles.blocks,
+            isRightToLeft ? styles.rightQuote : styles.leftQuote,
+            { borderColor: colors.accent },
+          ]}
+        >
           <BlockList blocks={block.blocks} color="textSecondary" />
         </View>
       );
@@ -50,6 +67,7 @@ function Block({ block, color }: { block: RichTextBlock; color: ColorToken }) {
               key={index}
               marker={block.isOrdered ? `${index + 1}.` : "•"}
               blocks={blocks}
+              isRightToLeft={isRightToLeft}
               color={color}
             />
           ))}
@@ -61,19 +79,22 @@ function Block({ block, color }: { block: RichTextBlock; color: ColorToken }) {
 interface ListItemProps {
   marker: string;
   blocks: RichTextBlock[];
+  isRightToLeft: boolean;
   color: ColorToken;
 }
 
-function ListItem({ marker, blocks, color }: ListItemProps) {
+function ListItem({ marker, blocks, isRightToLeft, color }: ListItemProps) {
   const { fontScale } = useWindowDimensions();
 
   return (
-    <View role="listitem" style={styles.listItem}>
+    <View role="listitem" style={{ flexDirection: isRightToLeft ? "row-reverse" : "row" }}>
       <AppText
         variant="paperBody"
         color="textSecondary"
-        align="right"
-        style={[styles.marker, { minWidth: LIST_INDENT * fontScale }]}
+        style={[
+          isRightToLeft ? styles.rightMarker : styles.leftMarker,
+          { minWidth: LIST_INDENT * fontScale },
+        ]}
       >
         {marker}
       </AppText>
@@ -97,10 +118,11 @@ function getSpanStyle({ marks }: RichTextSpan, isHeading: boolean): TextStyle {
 interface TextBlockProps {
   spans: RichTextSpan[];
   isHeading: boolean;
+  isRightToLeft: boolean;
   color: ColorToken;
 }
 
-function TextBlock({ spans, isHeading, color }: TextBlockProps) {
+function TextBlock({ spans, isHeading, isRightToLeft, color }: TextBlockProps) {
   // A Text without content has no height, so a blank line holds a space.
   if (spans.length === 0) {
     return (
@@ -110,7 +132,6 @@ function TextBlock({ spans, isHeading, color }: TextBlockProps) {
     );
   }
 
-  const isRightToLeft = RIGHT_TO_LEFT_TEXT.test(spans.map((span) => span.text).join(""));
   return (
     <AppText
       selectable
@@ -132,8 +153,9 @@ const styles = StyleSheet.create({
   blocks: { gap: BLOCK_GAP },
   heading: { fontSize: 20 },
   rightToLeft: { textAlign: "right", writingDirection: "rtl" },
-  quote: { paddingLeft: 14, borderLeftWidth: 3 },
-  listItem: { flexDirection: "row" },
-  marker: { paddingRight: 8 },
+  leftQuote: { paddingLeft: 14, borderLeftWidth: 3 },
+  rightQuote: { paddingRight: 14, borderRightWidth: 3 },
+  leftMarker: { paddingRight: 8, textAlign: "right" },
+  rightMarker: { paddingLeft: 8, textAlign: "left", writingDirection: "rtl" },
   listItemContent: { flex: 1 },
 });

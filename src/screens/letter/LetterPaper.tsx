@@ -7,6 +7,7 @@ import { RichTextView } from "@/components/richText/RichTextView";
 import { formatDate, type LocalDate } from "@/domain/dates";
 import type { ReadableLetter } from "@/domain/letter";
 import { MOODS } from "@/domain/moods";
+import { isRightToLeftText } from "@/domain/textDirection";
 import { SPACING } from "@/theme/tokens";
 
 import { PhotoGallery } from "../attachments/PhotoGallery";
@@ -17,7 +18,11 @@ export function LetterPaper({ letter }: { letter: ReadableLetter }) {
   return (
     <Card variant="paper" style={styles.paper}>
       <View style={styles.heading}>
-        <AppText variant="paperTitle" selectable>
+        <AppText
+          variant="paperTitle"
+          align={isRightToLeftText(title) ? "right" : "left"}
+          selectable
+        >
           {title}
         </AppText>
         <View>
