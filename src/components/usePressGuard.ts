@@ -1,6 +1,6 @@
 import { useRef } from "react";
 
-const DOUBLE_TAP_INTERVAL_MS = 350;
+export const DOUBLE_TAP_INTERVAL_MS = 350;
 
 /** A press handler. When it returns a promise, the control ignores presses until that settles. */
 export type PressHandler = () => unknown;

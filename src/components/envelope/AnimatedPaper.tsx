@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { type DerivedValue, useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { isRightToLeftText } from "@/domain/textDirection";
 import { useTheme } from "@/theme/ThemeProvider";
 import { RADII, SIZES, SPACING, STATIONERY_COLORS } from "@/theme/tokens";
 
@@ -10,6 +11,15 @@ import { PAPER_HEIGHT, PAPER_WIDTH } from "./geometry";
 import type { EnvelopePose } from "./pose";
 
 const LINE_WIDTHS = ["100%", "92%", "100%", "64%"] as const;
+const INSIDE_CORNER_RADIUS = 12;
+const READER_CORNER_RADIUS = RADII.card;
+/** The padding and border of the reader's card, so that the two titles coincide. */
+const PADDING = 23;
+
+function getCornerRadius(readerTransition: number): number {
+  "worklet";
+  return INSIDE_CORNER_RADIUS + (READER_CORNER_RADIUS - INSIDE_CORNER_RADIUS) * readerTransition;
+}
 
 interface AnimatedPaperProps {
   title: string;
@@ -22,7 +32,7 @@ interface AnimatedPaperProps {
 
 /** The letter. It is laid out as the reader's card, and scaled down to fit the envelope. */
 export function AnimatedPaper({ title, pose, scale, bodyTop }: AnimatedPaperProps) {
-  const { shadows } = useTheme();
+  const { colors, shadows } = useTheme();
   const readerTop = useSafeAreaInsets().top + SIZES.header + SPACING.xs;
   const width = useWindowDimensions().width - 2 * SPACING.screen;
   const insideScale = (PAPER_WIDTH * scale) / width;
@@ -36,25 +46,47 @@ export function AnimatedPaper({ title, pose, scale, bodyTop }: AnimatedPaperProp
     const { offsetY, paperTop, readerTransition } = pose.value;
     const insideTop = bodyTop + (offsetY + paperTop) * scale;
     return {
-      borderRadius: 12 + (RADII.card - 12) * readerTransition,
+      borderRadius: getCornerRadius(readerTransition),
       transform: [
         { translateY: (insideTop - readerTop) * (1 - readerTransition) },
         { scale: insideScale + (1 - insideScale) * readerTransition },
       ],
     };
   });
+  const readerSheetStyle = useAnimatedStyle(() => {
+    const { readerTransition } = pose.value;
+    return { opacity: readerTransition, borderRadius: getCornerRadius(readerTransition) };
+  });
 
   return (
     <Animated.View style={[styles.paper, frameStyle, motionStyle]}>
-      <AppText variant="paperTitle" numberOfLines={2} allowFontScaling={false} style={styles.title}>
-        {title}
-      </AppText>
+      <PaperTitle title={title} color={STATIONERY_COLORS.text} />
       <View style={styles.lines}>
         {LINE_WIDTHS.map((lineWidth, index) => (
           <View key={index} style={[styles.line, { width: lineWidth }]} />
         ))}
       </View>
+      {/* The sheet takes the reader's colours as it rises; they differ in the dark scheme. */}
+      <Animated.View
+        style={[styles.readerSheet, { backgroundColor: colors.paper }, readerSheetStyle]}
+      >
+        <PaperTitle title={title} color={colors.textPrimary} />
+      </Animated.View>
     </Animated.View>
+  );
+}
+
+function PaperTitle({ title, color }: { title: string; color: string }) {
+  return (
+    <AppText
+      variant="paperTitle"
+      align={isRightToLeftText(title) ? "right" : "left"}
+      numberOfLines={2}
+      allowFontScaling={false}
+      style={{ color }}
+    >
+      {title}
+    </AppText>
   );
 }
 
@@ -62,11 +94,12 @@ const styles = StyleSheet.create({
   paper: {
     position: "absolute",
     left: SPACING.screen,
-    padding: 23,
+    padding: PADDING,
     backgroundColor: STATIONERY_COLORS.paper,
     transformOrigin: "top",
   },
-  title: { color: STATIONERY_COLORS.text },
+  // The negative inset covers the antialiased edge of the sheet below.
+  readerSheet: { position: "absolute", inset: -1, padding: PADDING + 1 },
   lines: { flex: 1, justifyContent: "space-evenly" },
   line: { height: 5, borderRadius: RADII.pill, backgroundColor: STATIONERY_COLORS.line },
 });

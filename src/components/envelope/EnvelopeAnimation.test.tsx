@@ -66,6 +66,19 @@ describe.each(Object.entries(ANIMATIONS))("%s", (_name, Animation) => {
     expect(onFinish).toHaveBeenCalledTimes(1);
   });
 
+  test.each([
+    [100, 0],
+    [400, 1],
+  ])("after a touch at %i ms, has called onFinish %i times", async (delayMs, expectedCallCount) => {
+    const { onFinish } = await renderAnimation();
+    act(() => jest.advanceTimersByTime(delayMs));
+
+    fireEvent(screen.getByRole("button", { name: "Skip" }), "pressIn");
+    fireEvent.press(screen.getByRole("button", { name: "Skip" }));
+
+    expect(onFinish).toHaveBeenCalledTimes(expectedCallCount);
+  });
+
   test("calls no callback again after Skip", async () => {
     const { onImpact, onFinish } = await renderAnimation();
     fireEvent.press(screen.getByRole("button", { name: "Skip" }));

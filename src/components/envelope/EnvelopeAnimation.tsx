@@ -15,6 +15,7 @@ import { Backdrop } from "../Backdrop";
 import { EnvelopeScene } from "./EnvelopeScene";
 import type { EnvelopeTimeline } from "./pose";
 import { Overlay } from "../overlay/Overlay";
+import { DOUBLE_TAP_INTERVAL_MS } from "../usePressGuard";
 
 const REDUCED_MOTION_TIMING = { impactMs: 200, durationMs: 800 };
 
@@ -44,6 +45,8 @@ export function EnvelopeAnimation({
   const { getPose, stillFrameMs } = timeline;
   const { impactMs, durationMs } = isReduceMotionEnabled ? REDUCED_MOTION_TIMING : timeline;
   const hasFinishedRef = useRef(false);
+  const canSkipRef = useRef(false);
+  const isDoubleTapRef = useRef(false);
   const elapsedMs = useSharedValue(0);
   const pose = useDerivedValue(() =>
     getPose(isReduceMotionEnabled ? stillFrameMs : elapsedMs.value),
@@ -53,6 +56,16 @@ export function EnvelopeAnimation({
     if (hasFinishedRef.current) return;
     hasFinishedRef.current = true;
     onFinish();
+  }
+
+  // The second tap of a double tap on the control that starts the animation lands on it.
+  function handlePressIn() {
+    isDoubleTapRef.current = !canSkipRef.current;
+  }
+
+  function handlePress() {
+    if (!isDoubleTapRef.current) finishAnimation();
+    isDoubleTapRef.current = false;
   }
 
   const handleImpact = useEffectEvent(() => {
@@ -68,9 +81,11 @@ export function EnvelopeAnimation({
         reduceMotion: ReduceMotion.Never,
       }),
     );
+    const skipTimer = setTimeout(() => (canSkipRef.current = true), DOUBLE_TAP_INTERVAL_MS);
     const impactTimer = setTimeout(() => handleImpact(), impactMs);
     const endTimer = setTimeout(() => handleEnd(), durationMs);
     return () => {
+      clearTimeout(skipTimer);
       clearTimeout(impactTimer);
       clearTimeout(endTimer);
     };
@@ -78,7 +93,13 @@ export function EnvelopeAnimation({
 
   return (
     <Overlay visible fadesIn={fadesIn} onClose={finishAnimation}>
-      <Pressable role="button" aria-label="Skip" onPress={finishAnimation} style={styles.fill}>
+      <Pressable
+        role="button"
+        aria-label="Skip"
+        onPressIn={handlePressIn}
+        onPress={handlePress}
+        style={styles.fill}
+      >
         <Backdrop />
         <EnvelopeScene {...sceneProps} pose={pose} />
       </Pressable>
