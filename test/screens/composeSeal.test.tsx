@@ -1,6 +1,8 @@
 import { screen } from "expo-router/testing-library";
 
-import { createSealedLetter } from "../support/builders";
+import { saveDraft } from "@/services/letters/drafts";
+
+import { buildDraft, createSealedLetter } from "../support/builders";
 import { listStoredLetters, renderDraft, sealAndConfirm } from "../support/compose";
 import { advanceTimers, press, renderApp, typeText, waitForPathname } from "../support/renderApp";
 import { launchServices } from "../support/testDevice";
@@ -180,4 +182,16 @@ test("redirects a deep link for a sealed letter to the letter's screen", async (
 
   await waitForPathname(`/letter/${id}`);
   expect(app.editor.commands).toEqual([]);
+});
+
+test("shows the sealed letter in Letters although the Draft filter was set", async () => {
+  const device = await launchServices();
+  await saveDraft(device, buildDraft({ title: "Thirty", unlockDate: "2030-01-01" }));
+  await renderApp({ device, url: "/letters?state=draft" });
+  await press("Thirty, Draft");
+
+  await sealAndConfirm();
+  await press("Skip");
+
+  expect(await screen.findByRole("button", { name: /^Thirty, Opens on/ })).toBeOnTheScreen();
 });

@@ -1,10 +1,12 @@
 import { act, screen } from "expo-router/testing-library";
+import { Dimensions } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { openLetter } from "@/services/letters/readLetters";
 import { unlockDueLetters } from "@/services/letters/unlockLetters";
 
 import { createSealedLetter } from "../support/builders";
+import { registerCleanup } from "../support/cleanup";
 import { listStoredLetters, renderDraft } from "../support/compose";
 import { createTestUiAdapters, press, renderApp, typeText } from "../support/renderApp";
 import { createTestDevice, launchServices } from "../support/testDevice";
@@ -54,6 +56,18 @@ describe("toolbar", () => {
 
       expect(screen.getByRole("button", { name: "Bold" })).toBeEnabled();
       expect(screen.getByRole("button", { name: "Seal" })).toBeEnabled();
+    });
+
+    test.each([320, 390])("has one Undo button at a window width of %i", async (width) => {
+      const initialWindow = Dimensions.get("window");
+      Dimensions.set({ window: { ...initialWindow, width } });
+      registerCleanup(() => act(() => Dimensions.set({ window: initialWindow })));
+      const app = await renderApp({ url: "/compose" });
+      await typeText("Letter body", "Dear me");
+
+      await press("Undo");
+
+      expect(app.editor.commands.at(-1)).toEqual({ type: "undo" });
     });
 
     test("blurs the editor on Hide keyboard", async () => {

@@ -2,6 +2,7 @@ import { render, screen } from "@testing-library/react-native";
 import { createRef } from "react";
 
 import { createEditorAdapters } from "./device";
+import type { EditorCommand } from "./protocol";
 import type { EditorViewHandle } from "./types";
 
 const mockWebView = { postMessage: jest.fn(), requestFocus: jest.fn() };
@@ -37,10 +38,15 @@ test("sends a command to the page as JSON", () => {
   });
 });
 
-test("focuses the native view together with the page", () => {
+test.each<EditorCommand>([
+  { type: "focus" },
+  { type: "insertPrompt", text: "Why?" },
+  { type: "toggleFormat", format: "bold" },
+  { type: "undo" },
+])("focuses the native view together with the page for $type", (command) => {
   const { ref } = renderEditorView();
 
-  ref.current?.sendCommand({ type: "focus" });
+  ref.current?.sendCommand(command);
 
   expect(mockWebView.requestFocus).toHaveBeenCalledTimes(1);
 });

@@ -2,6 +2,7 @@ import { useImperativeHandle, useRef } from "react";
 import { StyleSheet } from "react-native";
 import { WebView } from "react-native-webview";
 
+import type { EditorCommand } from "./protocol";
 import type { EditorAdapters, EditorViewProps } from "./types";
 import editorPage from "../../../editor/generated/page.json";
 
@@ -10,6 +11,14 @@ const PAGE_SOURCE = { html: editorPage.html };
 // The library opens a URL that is outside `originWhitelist` in the system browser. Listing every
 // origin sends each URL to `isEditorPageRequest` instead.
 const ALL_ORIGINS = ["*"];
+
+/** The commands for which the page focuses its editor. */
+const FOCUSING_COMMAND_TYPES: EditorCommand["type"][] = [
+  "focus",
+  "insertPrompt",
+  "toggleFormat",
+  "undo",
+];
 
 function isEditorPageRequest(request: { url: string }): boolean {
   return request.url === "about:blank";
@@ -23,9 +32,7 @@ function WebViewEditor({ ref, onLoad, onEvent, onTerminate }: EditorViewProps) {
     () => ({
       sendCommand(command) {
         // Android shows the keyboard only if the native view has the focus as well.
-        if (command.type === "focus" || command.type === "insertPrompt") {
-          webViewRef.current?.requestFocus();
-        }
+        if (FOCUSING_COMMAND_TYPES.includes(command.type)) webViewRef.current?.requestFocus();
         webViewRef.current?.postMessage(JSON.stringify(command));
       },
     }),

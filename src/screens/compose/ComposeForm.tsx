@@ -1,18 +1,14 @@
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
-import { useStore } from "zustand";
 
 import { Button } from "@/components/Button";
-import { SealingAnimation } from "@/components/envelope/SealingAnimation";
 import { FooterActions } from "@/components/FooterActions";
-import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/Screen";
 import { useServiceContext } from "@/hooks/useServiceContext";
-import { useAdapters } from "@/platform/AdaptersContext";
 import type { EditorAppearance } from "@/platform/editor/protocol";
 import { useTheme } from "@/theme/ThemeProvider";
-import { SIZES, SPACING } from "@/theme/tokens";
+import { SPACING } from "@/theme/tokens";
 
 import { BodyCounter } from "./BodyCounter";
 import { ComposeHeader } from "./ComposeHeader";
@@ -23,6 +19,7 @@ import { KeyboardToolbar } from "./KeyboardToolbar";
 import { LetterPaper } from "./LetterPaper";
 import type { EditableSource } from "./loadComposeSource";
 import { SaveErrorNotice } from "./SaveErrorNotice";
+import { SealingResult } from "./SealingResult";
 import { useComposeActions } from "./useComposeActions";
 import { useFormScroll } from "./useFormScroll";
 import { useLeaveGuard } from "./useLeaveGuard";
@@ -49,12 +46,16 @@ function getScreenTitle({ isStored, replyToTitle }: EditableSource): string {
   return isStored ? "Your draft" : "New letter";
 }
 
-export function ComposeForm({ source }: { source: EditableSource }) {
+interface ComposeFormProps {
+  source: EditableSource;
+  /** Another writer changed the stored draft. This form no longer saves, and must be replaced. */
+  onExternalChange(draftId: string): void;
+}
+
+export function ComposeForm({ source, onExternalChange }: ComposeFormProps) {
   const context = useServiceContext();
-  const { system } = useAdapters();
   const [store] = useState(() => createDraftStore(context, source.draft, source.isStored));
   const [isAttaching, setIsAttaching] = useState(false);
-  const isStored = useStore(store, (state) => state.isStored);
   const { scrollViewProps, contentProps, scroll } = useFormScroll();
   const editor = useRichTextEditor({
     appearance: useEditorAppearance(),
@@ -68,6 +69,10 @@ export function ComposeForm({ source }: { source: EditableSource }) {
     scroll,
   );
   useLeaveGuard(store, editor, isAttaching);
+  useEffect(
+    () => store.getState().subscribeToExternalChange(() => onExternalChange(source.draft.id)),
+    [onExternalChange, source.draft.id, store],
+  );
 
   // While the body is typed in, the toolbar takes the footer's place and Seal moves to the header.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
@@ -79,33 +84,24 @@ export function ComposeForm({ source }: { source: EditableSource }) {
   }
 
   // The form is gone from here on, so the closing transition cannot show the sealed text.
-  if (sealedLetter) {
-    return (
-      <Screen isScrollable={false}>
-        <SealingAnimation
-          kind={sealedLetter.kind}
-          title={sealedLetter.title}
-          onStamp={() => system.playHaptic("impact")}
-          onFinish={finishSealing.run}
-        />
-      </Screen>
-    );
-  }
+  if (sealedLetter) return <SealingResult letter={sealedLetter} onFinish={finishSealing.run} />;
 
-  const title = isTypingBody ? undefined : getScreenTitle(source);
-  const headerAction = isTypingBody ? (
-    <>
-      <IconButton icon="chevron-down" label="Hide keyboard" onPress={blurEditor} />
-      <Button label="Seal" disabled={isAttaching} onPress={seal.run} style={styles.headerButton} />
-    </>
-  ) : (
-    isStored && <IconButton icon="trash-outline" label="Delete draft" onPress={remove.run} />
+  const header = (
+    <ComposeHeader
+      store={store}
+      editor={editor}
+      title={getScreenTitle(source)}
+      isTypingBody={isTypingBody}
+      canSeal={!isAttaching}
+      onSeal={seal.run}
+      onDelete={remove.run}
+    />
   );
 
   return (
     <Screen
       isScrollable={false}
-      header={<ComposeHeader store={store} title={title} trailing={headerAction} />}
+      header={header}
       footer={
         <>
           <SaveErrorNotice store={store} />
@@ -126,7 +122,14 @@ export function ComposeForm({ source }: { source: EditableSource }) {
         </>
       }
     >
-      <ScrollView {...scrollViewProps} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        {...scrollViewProps}
+        // With "handled", a tap from the title into the WebView would hide the keyboard.
+        keyboardShouldPersistTaps="always"
+        keyboardDismissMode="interactive"
+        // Android 12's stretch effect crashes the render thread when it draws a WebView.
+        overScrollMode="never"
+      >
         <View {...contentProps} style={styles.content}>
           <LetterPaper
             store={store}
@@ -153,5 +156,4 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.lg,
   },
   sections: { gap: SPACING.cardGap },
-  headerButton: { minHeight: SIZES.touchTarget },
 });

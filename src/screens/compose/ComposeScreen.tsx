@@ -1,5 +1,5 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
@@ -17,9 +17,10 @@ export function ComposeScreen() {
   return <ComposeLoader key={`${id}/${replyTo}`} id={id} replyTo={replyTo} />;
 }
 
-/** Loads once. `useQuery` would load again after each autosave, but the form owns the draft. */
-function ComposeLoader({ id, replyTo }: ComposeParams) {
+/** Loads only on demand: the form owns the draft, and `useQuery` would load after each autosave. */
+function ComposeLoader({ id: initialId, replyTo }: ComposeParams) {
   const context = useServiceContext();
+  const [id, setId] = useState(initialId);
   const [source, setSource] = useState<ComposeSource>();
   const [error, setError] = useState<Error | null>(null);
 
@@ -30,7 +31,14 @@ function ComposeLoader({ id, replyTo }: ComposeParams) {
     );
   }, [context, error, id, replyTo, source]);
 
-  if (source?.type === "editable") return <ComposeForm source={source} />;
+  const reloadDraft = useCallback((draftId: string) => {
+    setId(draftId);
+    setSource(undefined);
+  }, []);
+
+  if (source?.type === "editable") {
+    return <ComposeForm source={source} onExternalChange={reloadDraft} />;
+  }
 
   return (
     <Screen header={<ScreenHeader leading="close" />}>

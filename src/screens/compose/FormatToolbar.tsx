@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { Icon } from "@/components/Icon";
 import { PressableScale } from "@/components/PressableScale";
@@ -20,55 +20,48 @@ const FORMATS: { format: TextFormat; label: string }[] = [
   { format: "blockquote", label: "Quote" },
 ];
 
+/** The minimum width of a row that holds every format and Undo. */
+export const TOOLBAR_ROW_WIDTH = (FORMATS.length + 1) * SIZES.touchTarget;
+
 interface FormatToolbarProps {
   editor: RichTextEditor;
-  /** A "row" scrolls its formats when they do not fit. A "grid" shows them all, on two rows. */
+  /** A "grid" has two rows of four buttons. */
   layout: "row" | "grid";
+  hasUndo?: boolean;
 }
 
-export function FormatToolbar({ editor, layout }: FormatToolbarProps) {
+export function FormatToolbar({ editor, layout, hasUndo = true }: FormatToolbarProps) {
   const { isLoaded, status, sendCommand } = editor;
   const isGrid = layout === "grid";
-  const buttonStyle = isGrid && styles.gridCell;
-
-  const formatButtons = FORMATS.map(({ format, label }) => {
-    const isActive = status.activeFormats.includes(format);
-    return (
-      <ToolbarButton
-        key={format}
-        label={label}
-        isActive={isActive}
-        disabled={!isLoaded}
-        onPress={() => sendCommand({ type: "toggleFormat", format })}
-        style={buttonStyle}
-      >
-        <FormatIcon format={format} color={isActive ? "onPrimary" : "textSecondary"} />
-      </ToolbarButton>
-    );
-  });
+  const buttonStyle = isGrid ? styles.gridCell : styles.rowCell;
 
   return (
     <View role="toolbar" aria-label="Formatting" style={[styles.toolbar, isGrid && styles.grid]}>
-      {isGrid ? (
-        formatButtons
-      ) : (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="always"
-          contentContainerStyle={styles.formats}
+      {FORMATS.map(({ format, label }) => {
+        const isActive = status.activeFormats.includes(format);
+        return (
+          <ToolbarButton
+            key={format}
+            label={label}
+            isActive={isActive}
+            disabled={!isLoaded}
+            onPress={() => sendCommand({ type: "toggleFormat", format })}
+            style={buttonStyle}
+          >
+            <FormatIcon format={format} color={isActive ? "onPrimary" : "textSecondary"} />
+          </ToolbarButton>
+        );
+      })}
+      {hasUndo && (
+        <ToolbarButton
+          label="Undo"
+          disabled={!status.canUndo}
+          onPress={() => sendCommand({ type: "undo" })}
+          style={buttonStyle}
         >
-          {formatButtons}
-        </ScrollView>
+          <Icon name="arrow-undo-outline" color="textSecondary" />
+        </ToolbarButton>
       )}
-      <ToolbarButton
-        label="Undo"
-        disabled={!status.canUndo}
-        onPress={() => sendCommand({ type: "undo" })}
-        style={buttonStyle}
-      >
-        <Icon name="arrow-undo-outline" color="textSecondary" />
-      </ToolbarButton>
     </View>
   );
 }
@@ -102,7 +95,7 @@ const styles = StyleSheet.create({
   toolbar: { flexDirection: "row" },
   grid: { flexWrap: "wrap" },
   gridCell: { width: "24.9%" },
-  formats: { flexGrow: 1, justifyContent: "space-between" },
-  button: { width: SIZES.touchTarget, alignItems: "center", justifyContent: "center" },
+  rowCell: { flex: 1 },
+  button: { alignItems: "center", justifyContent: "center" },
   tile: { width: 34, height: 34, borderRadius: 11, alignItems: "center", justifyContent: "center" },
 });

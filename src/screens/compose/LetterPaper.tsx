@@ -9,15 +9,16 @@ import { SPACING } from "@/theme/tokens";
 
 import type { DraftStore } from "./draftStore";
 import { FieldError } from "./FieldError";
-import { FormatToolbar } from "./FormatToolbar";
+import { FormatToolbar, TOOLBAR_ROW_WIDTH } from "./FormatToolbar";
 import { TitleField } from "./TitleField";
 import { useFieldError } from "./useFieldError";
 import type { FormScroll } from "./useFormScroll";
 import type { RichTextEditor } from "./useRichTextEditor";
 import { WritingPrompts } from "./WritingPrompts";
 
-/** Below this window width, a one-row toolbar would hide a button with no sign that it scrolls. */
-const MIN_TOOLBAR_ROW_WIDTH = 375;
+/** The toolbar extends over the paper's padding and border, so one row fits a 390-point window. */
+const TOOLBAR_OUTSET = SPACING.screen + 2;
+const MIN_SINGLE_ROW_WINDOW_WIDTH = TOOLBAR_ROW_WIDTH + 2 * SPACING.screen - 2;
 
 interface LetterPaperProps {
   store: DraftStore;
@@ -32,7 +33,7 @@ interface LetterPaperProps {
 export function LetterPaper(props: LetterPaperProps) {
   const { store, editor, scroll, replyToTitle, isToolbarVisible } = props;
   const { EditorView } = useAdapters();
-  const isNarrow = useWindowDimensions().width < MIN_TOOLBAR_ROW_WIDTH;
+  const isNarrow = useWindowDimensions().width < MIN_SINGLE_ROW_WINDOW_WIDTH;
   const bodyError = useFieldError(store, "body");
 
   return (
@@ -40,7 +41,12 @@ export function LetterPaper(props: LetterPaperProps) {
       {replyToTitle !== null && (
         <View style={styles.reply}>
           <Icon name="return-down-forward-outline" size={16} color="textSecondary" />
-          <AppText variant="caption" color="textSecondary" style={styles.replyText}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={2}
+            style={styles.replyText}
+          >
             {`In reply to “${replyToTitle}”`}
           </AppText>
         </View>
@@ -52,7 +58,12 @@ export function LetterPaper(props: LetterPaperProps) {
           onSubmit={() => editor.sendCommand({ type: "focus" })}
         />
       </View>
-      <View ref={(view) => scroll.registerTarget("editor", view)} style={{ height: editor.height }}>
+      <View
+        ref={(view) => scroll.registerTarget("editor", view)}
+        // A paste moves the caret before the page has reported its new height.
+        onLayout={() => scroll.repeatScroll("editor")}
+        style={{ height: editor.height }}
+      >
         <EditorView key={editor.viewKey} {...editor.viewProps} />
       </View>
       <View ref={(view) => scroll.registerTarget("body", view)}>
@@ -76,9 +87,8 @@ export function LetterPaper(props: LetterPaperProps) {
 
 const styles = StyleSheet.create({
   paper: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.lg },
-  reply: { flexDirection: "row", gap: 6, paddingTop: SPACING.xs },
+  reply: { flexDirection: "row", alignItems: "center", gap: 6, paddingTop: SPACING.xs },
   replyText: { flex: 1 },
   divider: { marginTop: SPACING.sm, marginBottom: 6 },
-  // The buttons reach the paper's edges, so that eight touch targets fit on a 390-point screen.
-  toolbar: { marginHorizontal: -SPACING.screen, marginBottom: -10 },
+  toolbar: { marginHorizontal: -TOOLBAR_OUTSET, marginBottom: -10 },
 });

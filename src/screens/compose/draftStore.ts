@@ -1,14 +1,16 @@
 import debounce from "lodash/debounce";
+import isEqual from "lodash/isEqual";
 import { createStore } from "zustand";
 
 import type { LocalDate } from "@/domain/dates";
 import { AppError, toError } from "@/domain/errors";
 import type { DraftInput } from "@/domain/letter";
+import { sanitizeHtml } from "@/domain/richText";
 import { getSealViolations, type SealViolation } from "@/domain/sealing";
 import { createSerialQueue } from "@/domain/serialQueue";
 import { getCurrentTime, type ServiceContext } from "@/services/context";
 import { deleteLetter } from "@/services/letters/deleteLetter";
-import { saveDraft } from "@/services/letters/drafts";
+import { getDraft, saveDraft } from "@/services/letters/drafts";
 import { sealLetter } from "@/services/letters/sealLetter";
 
 const AUTOSAVE_DELAY_MS = 800;
@@ -32,6 +34,11 @@ export interface DraftState {
   deleteDraft(): Promise<void>;
   /** Drops pending changes and keeps the stored draft. */
   discardChanges(): void;
+  /**
+   * Closes this store and calls `listener` when another writer (a second form, a restore) edits,
+   * seals or deletes the stored draft. Returns the unsubscribe function.
+   */
+  subscribeToExternalChange(listener: () => void): () => void;
 }
 
 export type DraftStore = ReturnType<typeof createDraftStore>;
@@ -41,11 +48,18 @@ function isBlankDraft({ title, body, goalText, attachments }: DraftInput): boole
   return `${title}${body}${goalText ?? ""}`.trim() === "" && attachments.length === 0;
 }
 
+function getComparableContent(draft: DraftInput) {
+  const { title, body, kind, unlockDate, unlockMood, goalText, attachments } = draft;
+  const attachmentIds = attachments.map(({ id }) => id);
+  return { title, body: sanitizeHtml(body), kind, unlockDate, unlockMood, goalText, attachmentIds };
+}
+
 /** The state of one open Compose form, with its autosave. Components select what they show. */
 export function createDraftStore(context: ServiceContext, draft: DraftInput, isStored: boolean) {
   const enqueue = createSerialQueue();
   /** Set once the draft is sealed, deleted or discarded, after which nothing may save it again. */
   let isClosed = false;
+  let isSaving = false;
 
   return createStore<DraftState>((setState, getState) => {
     const scheduleSave = debounce(saveChanges, AUTOSAVE_DELAY_MS, {
@@ -56,12 +70,15 @@ export function createDraftStore(context: ServiceContext, draft: DraftInput, isS
       const state = getState();
       if (!state.isDirty) return true;
       const shouldStore = state.isStored || !isBlankDraft(state.draft);
+      isSaving = true;
       try {
         if (shouldStore) await saveDraft(context, state.draft);
       } catch (error) {
         if (!(error instanceof AppError)) console.error(error);
         setState({ saveError: toError(error) });
         return false;
+      } finally {
+        isSaving = false;
       }
       const isDirty = !isClosed && getState().draft !== state.draft;
       setState({ isDirty, isStored: shouldStore, saveError: null });
@@ -77,6 +94,31 @@ export function createDraftStore(context: ServiceContext, draft: DraftInput, isS
       isClosed = true;
       scheduleSave.cancel();
       setState({ isDirty: false, saveError: null });
+    }
+
+    async function hasExternalChange(): Promise<boolean> {
+      if (isClosed || !getState().isStored) return false;
+      const storedDraft = await getDraft(context, draft.id);
+      if (!storedDraft) return true;
+      // Unsaved text is kept for as long as its draft exists.
+      if (getState().isDirty) return false;
+      return !isEqual(getComparableContent(storedDraft), getComparableContent(getState().draft));
+    }
+
+    function subscribeToExternalChange(listener: () => void): () => void {
+      async function closeIfChanged(): Promise<void> {
+        if (!(await hasExternalChange())) return;
+        closeDraft();
+        listener();
+      }
+
+      function scheduleCheck(): void {
+        if (!isSaving) enqueue(closeIfChanged).catch(console.error);
+      }
+
+      // A commit can fall between the loading of `draft` and this subscription.
+      scheduleCheck();
+      return context.database.subscribe(scheduleCheck);
     }
 
     return {
@@ -99,6 +141,7 @@ export function createDraftStore(context: ServiceContext, draft: DraftInput, isS
       sealDraft: () => enqueue(() => sealLetter(context, getState().draft).then(closeDraft)),
       deleteDraft: () => enqueue(() => deleteLetter(context, draft.id).then(closeDraft)),
       discardChanges: closeDraft,
+      subscribeToExternalChange,
     };
   });
 }

@@ -50,6 +50,11 @@ export function useFormScroll() {
     });
   }
 
+  /** Repeats the last scroll if its target was `name`, unless the user has scrolled since. */
+  function repeatScroll(name: TargetName): void {
+    if (lastRequest.current?.name === name) scrollToTarget(name, lastRequest.current.bounds);
+  }
+
   const scrollViewProps = {
     scrollEventThrottle: 16,
     onScroll(event) {
@@ -62,8 +67,7 @@ export function useFormScroll() {
       const { height } = event.nativeEvent.layout;
       const hasShrunk = height < viewport.current.height;
       viewport.current.height = height;
-      const request = lastRequest.current;
-      if (hasShrunk && request) scrollToTarget(request.name, request.bounds);
+      if (hasShrunk && lastRequest.current) repeatScroll(lastRequest.current.name);
     },
   } satisfies ScrollViewProps;
 
@@ -71,6 +75,6 @@ export function useFormScroll() {
     scrollViewProps: { ...scrollViewProps, ref: scrollViewRef },
     /** For the scroll view's only child. */
     contentProps: { ref: contentRef },
-    scroll: { registerTarget, scrollToTarget },
+    scroll: { registerTarget, scrollToTarget, repeatScroll },
   };
 }

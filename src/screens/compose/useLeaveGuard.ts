@@ -1,6 +1,6 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { useStore } from "zustand";
 
 import { useConfirm } from "@/components/overlay/useConfirm";
@@ -53,16 +53,27 @@ export function useLeaveGuard(store: DraftStore, editor: RichTextEditor, isAttac
     void leave.run(() => navigation.dispatch(data.action));
   });
 
+  function saveImmediately(): void {
+    // The first save does not wait for the page, which the system may already have suspended.
+    void saveChanges();
+    void editor.flushChanges().then(saveChanges);
+  }
+
   useAppStateChange((status) => {
     if (status === "active") return;
     // The editor's keyboard would otherwise return above the lock screen, and type into the draft.
     if (status === "background" && useSettings.getState().appLockOn) {
       editor.sendCommand({ type: "blur" });
     }
-    // The first save does not wait for the page, which the system may already have suspended.
-    void saveChanges();
-    void editor.flushChanges().then(saveChanges);
+    saveImmediately();
   });
+
+  // A notification tap or a deep link can open a screen above the form at any moment.
+  const handleScreenBlur = useEffectEvent(() => {
+    editor.sendCommand({ type: "blur" });
+    saveImmediately();
+  });
+  useEffect(() => navigation.addListener("blur", () => handleScreenBlur()), [navigation]);
 
   useEffect(() => () => void saveChanges(), [saveChanges]);
 }
