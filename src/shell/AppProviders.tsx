@@ -35,13 +35,14 @@ export function AppProviders({ adapters, children }: AppProvidersProps) {
           <AdaptersContext value={adapters}>
             <ThemeProvider colorScheme={colorScheme}>
               <StatusBar style={colorScheme === "dark" ? "light" : "dark"} />
-              <ErrorBoundary>
-                <JournalProvider>
+              <JournalProvider>
+                {/* Inside the journal, so that a retry does not open the database a second time. */}
+                <ErrorBoundary>
                   <LockGate>
                     <OverlayProvider>{children}</OverlayProvider>
                   </LockGate>
-                </JournalProvider>
-              </ErrorBoundary>
+                </ErrorBoundary>
+              </JournalProvider>
             </ThemeProvider>
           </AdaptersContext>
         </KeyboardProvider>

@@ -50,7 +50,7 @@ export function JournalProvider({ children }: { children: ReactNode }) {
   return (
     <Screen>
       <ErrorState
-        title="Your journal didn't open"
+        title="Your journal didn’t open"
         message={getErrorMessage(error)}
         retryLabel="Retry"
         onRetry={retryLaunch}
