@@ -1,9 +1,9 @@
 import { router, useNavigation } from "expo-router";
 import { DrawerActions } from "expo-router/react-navigation";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { SIZES, SPACING } from "@/theme/tokens";
+import { COMPACT_WIDTH, SIZES, SPACING } from "@/theme/tokens";
 
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
@@ -14,6 +14,12 @@ const LEADING_BUTTONS = {
   back: { icon: "chevron-back", label: "Back" },
   close: { icon: "close-outline", label: "Close" },
 } as const;
+
+/** The header does not scroll and shares its row with buttons, so its text scales less. */
+const MAX_FONT_SCALES = {
+  regular: { overline: 1.4, title: 1.2 },
+  compact: { overline: 1.15, title: 1 },
+};
 
 interface ScreenHeaderProps {
   /** Centred when there is no `title`. */
@@ -36,6 +42,8 @@ export function ScreenHeader({
   trailing,
 }: ScreenHeaderProps) {
   const isCentered = title === undefined;
+  const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
+  const maxFontScales = MAX_FONT_SCALES[isCompact ? "compact" : "regular"];
 
   return (
     <View style={styles.header}>
@@ -46,14 +54,20 @@ export function ScreenHeader({
             variant="overline"
             color="textSecondary"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={maxFontScales.overline}
             style={isCentered && styles.centeredText}
           >
             {overline}
           </AppText>
         ) : null}
         {title ? (
-          <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.6}>
+          <AppText
+            variant="title"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScales.title}
+            adjustsFontSizeToFit
+            minimumFontScale={0.6}
+          >
             {title}
           </AppText>
         ) : null}

@@ -1,5 +1,7 @@
 import { screen } from "expo-router/testing-library";
 
+import { writeTargetState } from "@/database/backupTargetRepository";
+import { createTargetState } from "@/domain/cloud/targetState";
 import type { LetterRecord } from "@/domain/letter";
 
 import { press, renderApp, waitForPathname } from "../support/renderApp";
@@ -100,4 +102,28 @@ test.each([
 
   await waitForPathname(pathname);
   expect(screen.queryByText("There's nothing here")).toBeNull();
+});
+
+describe("a failed cloud backup", () => {
+  async function renderHomeWithFailedTarget(isEnabled: boolean) {
+    const device = await launchWithLetters([]);
+    const state = { ...createTargetState("webdav"), isEnabled, lastStatus: "failed" as const };
+    await device.database.write((sql) => writeTargetState(sql, state));
+    await renderApp({ device });
+  }
+
+  test("shows a notice that leads to Backup", async () => {
+    await renderHomeWithFailedTarget(true);
+
+    await press("Open Backup");
+
+    expect(screen).toHavePathname("/backup");
+  });
+
+  test("shows no notice once its target is disabled", async () => {
+    await renderHomeWithFailedTarget(false);
+
+    expect(await screen.findByText("How is today?")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Open Backup" })).toBeNull();
+  });
 });

@@ -50,13 +50,13 @@ export function HomeHero({ letter, counts }: HomeHeroProps) {
         <Envelope kind={letter.kind} state={letter.state} width={isCompact ? 84 : 104} />
       </PressableScale>
       <Divider />
-      <View style={styles.counts}>
+      <View style={isLargeText ? styles.stackedCounts : styles.counts}>
         <LetterCount
           count={counts.sealed}
           label="sealed"
           onPress={() => router.navigate("/letters?state=sealed")}
         />
-        <Divider isVertical />
+        <Divider isVertical={!isLargeText} />
         <LetterCount
           count={counts.unlocked}
           label="unlocked, unread"
@@ -74,8 +74,15 @@ interface LetterCountProps {
 }
 
 function LetterCount({ count, label, onPress }: LetterCountProps) {
+  const isLargeText = useIsLargeText();
+
   return (
-    <PressableScale role="button" label={`${count} ${label}`} onPress={onPress} style={styles.fill}>
+    <PressableScale
+      role="button"
+      label={`${count} ${label}`}
+      onPress={onPress}
+      style={!isLargeText && styles.fill}
+    >
       <AppText variant="heading" role="none">
         {count.toLocaleString("en-US")}
       </AppText>
@@ -92,5 +99,6 @@ const styles = StyleSheet.create({
   stackedLetter: { flexDirection: "column-reverse", gap: SPACING.md },
   text: { gap: 5 },
   counts: { flexDirection: "row", gap: SPACING.md },
+  stackedCounts: { gap: SPACING.md },
   fill: { flex: 1 },
 });
