@@ -8,7 +8,7 @@ export const LETTER_ERROR_MESSAGES = {
   GOAL_REQUIRED: "Name the goal that opens this letter.",
   GOAL_TOO_LONG: "Keep the goal to 200 characters.",
   LETTER_NOT_FOUND: "This letter is no longer here.",
-  LETTER_NOT_EDITABLE: "This letter has been sealed, so it can't be changed.",
-  LETTER_NOT_UNLOCKED: "This letter isn't ready to open yet.",
-  GOAL_NOT_PENDING: "This letter isn't waiting for a goal.",
+  LETTER_NOT_EDITABLE: "This letter has been sealed, so it can’t be changed.",
+  LETTER_NOT_UNLOCKED: "This letter isn’t ready to open yet.",
+  GOAL_NOT_PENDING: "This letter isn’t waiting for a goal.",
 };
