@@ -1,4 +1,5 @@
 import type { Scene } from "./scene";
+import { getBodyEditor, pasteData } from "../browser/support/composePage";
 import type { PreviewPage } from "../browser/support/previewPage";
 
 async function pressButtons({ page }: PreviewPage, ...names: (string | RegExp)[]): Promise<void> {
@@ -23,6 +24,25 @@ async function saveDraft(preview: PreviewPage, title: string): Promise<void> {
   await preview.page.waitForURL("**/letters");
 }
 
+/** Seals an event letter from Home, and opens it by completing its goal. */
+async function sealAndReadLetter(preview: PreviewPage, title: string, html: string): Promise<void> {
+  const { page } = preview;
+  await pressButtons(preview, "Write letter");
+  await page.getByLabel("Title", { exact: true }).fill(title);
+  await getBodyEditor(page).click();
+  await pasteData(getBodyEditor(page), "text/html", html);
+  await page.getByRole("radio", { name: "Event" }).click();
+  await page.getByLabel("Your goal").fill("Learn Arabic");
+  await pressButtons(preview, "Seal", "Seal letter", new RegExp(`^${title}, `));
+  await pressButtons(preview, "Mark goal completed", "Yes, open it");
+  await page.getByRole("button", { name: "Write back" }).waitFor();
+}
+
+const FAIL_WEBDAV_TARGET_SCRIPT = `devTools.context.database.write((sql) =>
+  sql.run("INSERT INTO backup_targets (kind, value) VALUES ('webdav', ?)", [
+    JSON.stringify({ kind: "webdav", isEnabled: true, lastStatus: "failed" }),
+  ]))`;
+
 export const lettersScenes: Scene[] = [
   { name: "home", prepare: ({ goto }) => goto("/") },
   { name: "home-empty", hasSampleData: false, prepare: ({ goto }) => goto("/") },
@@ -46,6 +66,7 @@ export const lettersScenes: Scene[] = [
       await preview.goto("/");
     },
   },
+  { name: "home-backup-failed", prepare: ({ page }) => page.evaluate(FAIL_WEBDAV_TARGET_SCRIPT) },
   { name: "letters-wall", prepare: ({ goto }) => goto("/letters") },
   {
     name: "letters-list",
@@ -84,6 +105,23 @@ export const lettersScenes: Scene[] = [
       await saveDraft(preview, "Next, a half marathon");
       await openLetter(preview, "First ten kilometres");
       await preview.page.getByRole("button", { name: /, Reply$/ }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: "reader-arabic",
+    hasSampleData: false,
+    prepare: (preview) =>
+      sealAndReadLetter(
+        preview,
+        "رسالة إلى نفسي بعد أن أتعلم القراءة",
+        "<p>مرحبا بالغد</p><ol><li>اقرأ كتابا</li><li>اكتب رسالة</li></ol><blockquote>على مهل</blockquote><p>慢慢来 🌱</p>",
+      ),
+  },
+  {
+    name: "write-back",
+    async prepare(preview) {
+      await openLetter(preview, "First ten kilometres");
+      await pressButtons(preview, "Write back");
     },
   },
   { name: "letter-missing", hasSampleData: false, prepare: ({ goto }) => goto("/letter/unknown") },
