@@ -1,5 +1,5 @@
 import { StatusBar } from "expo-status-bar";
-import { useLayoutEffect, type ReactNode } from "react";
+import { useLayoutEffect, useMemo, type ReactNode } from "react";
 import { StyleSheet, useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
@@ -13,6 +13,7 @@ import { LockGate } from "@/screens/lock/LockGate";
 import { useSettings } from "@/state/settings";
 import { ThemeProvider } from "@/theme/ThemeProvider";
 
+import { applyAppLock } from "./applyAppLock";
 import { JournalProvider } from "./JournalProvider";
 
 interface AppProvidersProps {
@@ -25,6 +26,7 @@ export function AppProviders({ adapters, children }: AppProvidersProps) {
   const systemColorScheme = useColorScheme() === "dark" ? "dark" : "light";
   const colorScheme = appearance === "system" ? systemColorScheme : appearance;
 
+  const lockAwareAdapters = useMemo(() => applyAppLock(adapters), [adapters]);
   const { appWindow } = adapters;
   useLayoutEffect(() => appWindow.setAppearance(appearance), [appWindow, appearance]);
 
@@ -32,7 +34,7 @@ export function AppProviders({ adapters, children }: AppProvidersProps) {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          <AdaptersContext value={adapters}>
+          <AdaptersContext value={lockAwareAdapters}>
             <ThemeProvider colorScheme={colorScheme}>
               <StatusBar style={colorScheme === "dark" ? "light" : "dark"} />
               <JournalProvider>

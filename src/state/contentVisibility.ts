@@ -1,19 +1,26 @@
 import { create } from "zustand";
 
-const contentVisibilityStore = create(() => ({ isVisible: true }));
+/** "covered" hides the content while the app is not active, and needs no authentication. */
+export type LockStatus = "open" | "covered" | "locked";
 
-/** The app lock reports here whether it covers the screens. */
-export function setContentVisibility(isVisible: boolean): void {
-  contentVisibilityStore.setState({ isVisible });
+const useLockStatusStore = create<{ status: LockStatus }>(() => ({ status: "open" }));
+
+/** Only `LockGate` calls this. */
+export function setLockStatus(status: LockStatus): void {
+  useLockStatusStore.setState({ status });
 }
 
-/** Navigation from outside the app awaits this, because opening a letter marks it as read. */
+export function useIsAppLocked(): boolean {
+  return useLockStatusStore(({ status }) => status === "locked");
+}
+
+/** Resolves once the app lock covers nothing. With the lock off, it resolves at once. */
 export function waitUntilContentVisible(): Promise<void> {
-  if (contentVisibilityStore.getState().isVisible) return Promise.resolve();
+  if (useLockStatusStore.getState().status === "open") return Promise.resolve();
 
   return new Promise((resolve) => {
-    const unsubscribe = contentVisibilityStore.subscribe(({ isVisible }) => {
-      if (!isVisible) return;
+    const unsubscribe = useLockStatusStore.subscribe(({ status }) => {
+      if (status !== "open") return;
       unsubscribe();
       resolve();
     });

@@ -2,62 +2,29 @@ import { screen } from "expo-router/testing-library";
 import { BackHandler, Keyboard, Platform } from "react-native";
 
 import { AppError, ERROR_MESSAGES } from "@/domain/errors";
-import type { AuthenticationResult } from "@/platform/lock/types";
 import type { ServiceContext } from "@/services/context";
 import { getLetterSummary } from "@/services/letters/readLetters";
-import { getSettings, updateSettings } from "@/services/settings/settings";
+import { getSettings } from "@/services/settings/settings";
 import { redirectSystemPath } from "@/shell/redirectSystemPath";
 
+import {
+  backgroundAppUntil,
+  createLockedDevice,
+  launchApp,
+  launchUnlockedApp,
+  LOCKED_TEXT,
+  unlockApp,
+} from "../support/appLock";
 import { createSealedLetter } from "../support/builders";
 import {
   advanceTimers,
-  createTestUiAdapters,
   press,
   renderApp,
   setAppState,
   typeText,
   waitForPathname,
 } from "../support/renderApp";
-import { createTestDevice, launchServices, type TestContext } from "../support/testDevice";
-
-type App = Awaited<ReturnType<typeof renderApp>>;
-
-const LOCKED_TEXT = "Your journal is locked";
-
-async function createLockedDevice(): Promise<TestContext> {
-  const device = await launchServices(createTestDevice("2027-01-11T12:00:00"));
-  await updateSettings(device, { appLockOn: true });
-  return device;
-}
-
-/** The launch's prompt answers `firstResult`, and every later prompt is cancelled. */
-function launchApp(device: TestContext, firstResult: AuthenticationResult | Error, url = "/") {
-  const uiAdapters = createTestUiAdapters(device);
-  uiAdapters.authenticator.authenticate
-    .mockResolvedValue("cancelled")
-    .mockImplementationOnce(async () => {
-      if (firstResult instanceof Error) throw firstResult;
-      return firstResult;
-    });
-  return renderApp({ device, uiAdapters, url });
-}
-
-async function launchUnlocked(url = "/"): Promise<App> {
-  const app = await launchApp(await createLockedDevice(), "authenticated", url);
-  await advanceTimers();
-  return app;
-}
-
-async function leaveAndReturn(app: App, returnTime: string): Promise<void> {
-  await setAppState("background");
-  app.clock.setTime(returnTime);
-  await setAppState("active");
-}
-
-async function unlockApp(app: App): Promise<void> {
-  app.authenticator.authenticate.mockResolvedValueOnce("authenticated");
-  await press("Unlock");
-}
+import { launchServices } from "../support/testDevice";
 
 async function getLetterState(context: ServiceContext, letterId: string) {
   return (await getLetterSummary(context, letterId))?.state;
@@ -93,7 +60,7 @@ describe("the setting", () => {
   });
 
   test("stays on when the prompt to turn it off is cancelled", async () => {
-    await launchUnlocked("/settings");
+    await launchUnlockedApp("/settings");
 
     await press("App lock", "switch");
 
@@ -101,7 +68,7 @@ describe("the setting", () => {
   });
 
   test("turns off after authentication and releases the app switcher", async () => {
-    const app = await launchUnlocked("/settings");
+    const app = await launchUnlockedApp("/settings");
     app.authenticator.authenticate.mockResolvedValue("authenticated");
 
     await press("App lock", "switch");
@@ -155,6 +122,16 @@ describe("at launch", () => {
     expect(screen.queryByText(LOCKED_TEXT)).toBeNull();
   });
 
+  test("leaves Android's back button to close the app", async () => {
+    const platform = jest.replaceProperty(Platform, "OS", "android");
+    const addListener = jest.spyOn(BackHandler, "addEventListener").mockClear();
+
+    await launchApp(await createLockedDevice(), "cancelled");
+    platform.restore();
+
+    expect(addListener).not.toHaveBeenCalled();
+  });
+
   test("holds a notification tap until it is unlocked", async () => {
     const device = await createLockedDevice();
     const letterId = await createSealedLetter(device);
@@ -183,7 +160,7 @@ describe("at launch", () => {
 
 describe("after the background", () => {
   test("covers the content while the app is inactive", async () => {
-    await launchUnlocked();
+    await launchUnlockedApp();
 
     await setAppState("inactive");
 
@@ -191,31 +168,31 @@ describe("after the background", () => {
   });
 
   test("stays open after exactly 60 seconds", async () => {
-    const app = await launchUnlocked();
+    const app = await launchUnlockedApp();
 
-    await leaveAndReturn(app, "2027-01-11T12:01:00");
+    await backgroundAppUntil(app, "2027-01-11T12:01:00");
 
     expect(screen.getByRole("button", { name: /Open menu/ })).toBeOnTheScreen();
   });
 
   test("locks after 61 seconds, and hides the content from screen readers", async () => {
-    const app = await launchUnlocked();
+    const app = await launchUnlockedApp();
 
-    await leaveAndReturn(app, "2027-01-11T12:01:01");
+    await backgroundAppUntil(app, "2027-01-11T12:01:01");
 
     expect(screen.getAllByRole("button")).toEqual([screen.getByRole("button", { name: "Unlock" })]);
   });
 
   test("locks when the clock was moved to before the departure", async () => {
-    const app = await launchUnlocked();
+    const app = await launchUnlockedApp();
 
-    await leaveAndReturn(app, "2027-01-11T11:59:59");
+    await backgroundAppUntil(app, "2027-01-11T11:59:59");
 
     expect(screen.getByText(LOCKED_TEXT)).toBeOnTheScreen();
   });
 
   test("locks after 61 seconds that the clock shows as 10", async () => {
-    const app = await launchUnlocked();
+    const app = await launchUnlockedApp();
     await setAppState("background");
     await advanceTimers(61_000);
     app.clock.setTime("2027-01-11T12:00:10");
@@ -226,12 +203,12 @@ describe("after the background", () => {
   });
 
   test("covers an open sheet and keeps its input", async () => {
-    const app = await launchUnlocked("/settings");
+    const app = await launchUnlockedApp("/settings");
     await press("Daily reminder", "switch");
     await press("Reminder time");
     await typeText("Time", "07:30");
 
-    await leaveAndReturn(app, "2027-01-11T13:00:00");
+    await backgroundAppUntil(app, "2027-01-11T13:00:00");
     expect(screen.queryByRole("button", { name: "Done" })).toBeNull();
     await unlockApp(app);
     await press("Done");
@@ -240,30 +217,30 @@ describe("after the background", () => {
   });
 
   test("keeps the text of an open form", async () => {
-    const app = await launchUnlocked("/compose");
+    const app = await launchUnlockedApp("/compose");
     await typeText("Title", "Unfinished");
 
-    await leaveAndReturn(app, "2027-01-11T13:00:00");
+    await backgroundAppUntil(app, "2027-01-11T13:00:00");
     await unlockApp(app);
 
     expect(screen.getByLabelText("Title")).toHaveDisplayValue("Unfinished");
   });
 
   test("dismisses the keyboard when it locks", async () => {
-    const app = await launchUnlocked();
+    const app = await launchUnlockedApp();
     const dismiss = jest.spyOn(Keyboard, "dismiss");
 
-    await leaveAndReturn(app, "2027-01-11T13:00:00");
+    await backgroundAppUntil(app, "2027-01-11T13:00:00");
 
     expect(dismiss).toHaveBeenCalled();
   });
 
   test("consumes Android's back button while it is locked", async () => {
-    const app = await launchUnlocked();
+    const app = await launchUnlockedApp();
     const platform = jest.replaceProperty(Platform, "OS", "android");
     const addListener = jest.spyOn(BackHandler, "addEventListener");
 
-    await leaveAndReturn(app, "2027-01-11T13:00:00");
+    await backgroundAppUntil(app, "2027-01-11T13:00:00");
     platform.restore();
 
     const handleBackPress = addListener.mock.lastCall?.[1];
@@ -287,8 +264,8 @@ describe("after the background", () => {
   });
 
   test("holds a deep link until it is unlocked", async () => {
-    const app = await launchUnlocked();
-    await leaveAndReturn(app, "2027-01-11T13:00:00");
+    const app = await launchUnlockedApp();
+    await backgroundAppUntil(app, "2027-01-11T13:00:00");
     const navigate = jest.fn();
 
     void Promise.resolve(redirectSystemPath({ path: "/review", initial: false })).then(navigate);

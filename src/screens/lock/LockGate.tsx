@@ -1,13 +1,18 @@
 import { useEffect, useLayoutEffect, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 
 import { useAdapters } from "@/platform/AdaptersContext";
-import { setContentVisibility } from "@/state/contentVisibility";
+import { setLockStatus } from "@/state/contentVisibility";
 import { useSettings } from "@/state/settings";
 
 import { LockCover } from "./LockCover";
 import { UnlockControls } from "./UnlockControls";
 import { useLockState } from "./useLockState";
+
+/** On Android, a hardware keyboard can focus and click a control despite `pointerEvents`. */
+const CLICK_BLOCKING_PROPS = {
+  onClickCapture: (event: GestureResponderEvent) => event.stopPropagation(),
+};
 
 /**
  * Draws the app lock above `children`, which stay mounted so that open forms keep their text.
@@ -19,7 +24,7 @@ export function LockGate({ children }: { children: ReactNode }) {
   const { status, isAppActive, hasBeenUnlocked, unlock } = useLockState(isEnabled);
   const isOpen = status === "open";
 
-  useLayoutEffect(() => setContentVisibility(isOpen), [isOpen]);
+  useLayoutEffect(() => setLockStatus(status), [status]);
 
   useEffect(() => {
     if (!isEnabled) return;
@@ -30,6 +35,8 @@ export function LockGate({ children }: { children: ReactNode }) {
   return (
     <View style={styles.fill}>
       <View
+        {...(!isOpen && CLICK_BLOCKING_PROPS)}
+        testID="lock-content"
         aria-hidden={!isOpen}
         collapsable={false}
         style={[styles.fill, !isOpen && styles.inert]}
@@ -38,7 +45,13 @@ export function LockGate({ children }: { children: ReactNode }) {
       </View>
       {!isOpen && (
         <LockCover>
-          {status === "locked" && <UnlockControls canPrompt={isAppActive} onUnlock={unlock} />}
+          {status === "locked" && (
+            <UnlockControls
+              canPrompt={isAppActive}
+              coversScreens={hasBeenUnlocked}
+              onUnlock={unlock}
+            />
+          )}
         </LockCover>
       )}
     </View>

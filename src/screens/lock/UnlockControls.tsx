@@ -11,15 +11,17 @@ import { useAdapters } from "@/platform/AdaptersContext";
 interface UnlockControlsProps {
   /** The system cancels a prompt that opens while the app is not active. */
   canPrompt: boolean;
+  /** False at a locked launch, when no screen is mounted. */
+  coversScreens: boolean;
   onUnlock(): void;
 }
 
 /** Mounted for as long as the app is locked. */
-export function UnlockControls({ canPrompt, onUnlock }: UnlockControlsProps) {
+export function UnlockControls({ canPrompt, coversScreens, onUnlock }: UnlockControlsProps) {
   const { authenticator } = useAdapters();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const hasPrompted = useRef(false);
-  useBlockedInput();
+  useBlockedInput(coversScreens);
 
   async function authenticate(): Promise<void> {
     hasPrompted.current = true;
@@ -54,7 +56,7 @@ export function UnlockControls({ canPrompt, onUnlock }: UnlockControlsProps) {
 }
 
 /** Keeps the keyboard and Android's back button from reaching the screens behind the lock. */
-function useBlockedInput(): void {
+function useBlockedInput(coversScreens: boolean): void {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   useEffect(() => {
@@ -64,10 +66,10 @@ function useBlockedInput(): void {
   }, [isKeyboardVisible]);
 
   useEffect(() => {
-    if (Platform.OS !== "android") return;
+    if (Platform.OS !== "android" || !coversScreens) return;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => true);
     return () => subscription.remove();
-  }, []);
+  }, [coversScreens]);
 }
 
 const styles = StyleSheet.create({ message: { flexGrow: 1 } });

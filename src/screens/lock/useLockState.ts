@@ -3,10 +3,10 @@ import { AppState, type AppStateStatus } from "react-native";
 
 import { hasLockTimeoutElapsed, type ClockReading } from "@/domain/lockTimeout";
 import { useAdapters } from "@/platform/AdaptersContext";
+import type { LockStatus } from "@/state/contentVisibility";
 
 interface LockState {
-  /** "covered" hides the content while the app is not active, and needs no authentication. */
-  status: "open" | "covered" | "locked";
+  status: LockStatus;
   isAppActive: boolean;
   /** False from a locked launch until the first authentication. */
   hasBeenUnlocked: boolean;
