@@ -148,3 +148,34 @@ test("removes the picker's copy of a refused file", async () => {
   const { fileSystem } = context;
   expect(await fileSystem.listDirectory(fileSystem.getCacheUri("picker"))).toEqual([]);
 });
+
+describe("a file that Android's picker returns in place", () => {
+  const csvBytes = Buffer.from(buildDaylioCsv(["2024-05-30,18:50,rad,,,"]));
+
+  test("is refused without a copy when it is over 50 MB", async () => {
+    const context = await launchServices();
+    await context.documents.queuePick("a.mp4", csvBytes, { isCopy: false, sizeBytes: 50_000_001 });
+    const copyFile = jest.spyOn(context.fileSystem, "copyFile");
+
+    await expect(pickDaylioFile(context)).rejects.toMatchObject({ code: "IMPORT_FILE_TOO_LARGE" });
+    expect(copyFile).not.toHaveBeenCalled();
+  });
+
+  test("is previewed when its size is unknown", async () => {
+    const context = await launchServices();
+    await context.documents.queuePick("a.csv", csvBytes, { isCopy: false, sizeBytes: null });
+
+    expect((await pickDaylioFile(context))?.preview.newRows).toHaveLength(1);
+  });
+
+  test("is kept, and its temporary copy is removed", async () => {
+    const context = await launchServices();
+    await context.documents.queuePick("a.csv", csvBytes, { isCopy: false });
+
+    await pickDaylioFile(context);
+
+    const { fileSystem } = context;
+    expect(await fileSystem.listDirectory(fileSystem.getCacheUri("picker"))).toHaveLength(1);
+    expect(await fileSystem.listDirectory(fileSystem.getCacheUri("temporary"))).toEqual([]);
+  });
+});

@@ -8,6 +8,8 @@ import type { ProgressOptions } from "@/domain/progress";
 
 import { getCurrentTime, type ServiceContext } from "../context";
 import { readFileBytes } from "../storage/fileContents";
+import { assertFreeSpace } from "../storage/freeSpace";
+import { createTemporaryDirectory } from "../storage/temporaryFiles";
 import { createCheckpoint } from "../zip/checkpoint";
 
 const MAX_IMPORT_BYTES = 50_000_000;
@@ -22,6 +24,14 @@ const CSV_MIME_TYPES = [
   "application/vnd.ms-excel",
   "application/octet-stream",
 ];
+
+function assertImportSize(sizeBytes: number): void {
+  if (sizeBytes <= MAX_IMPORT_BYTES) return;
+  throw new AppError(
+    "IMPORT_FILE_TOO_LARGE",
+    `sizeBytes ${sizeBytes} exceeds MAX_IMPORT_BYTES ${MAX_IMPORT_BYTES}`,
+  );
+}
 
 /** Expo's TextDecoder is JavaScript, so a whole file in one call would block the UI for seconds. */
 async function decodeText(bytes: Uint8Array, signal: AbortSignal | undefined): Promise<string> {
@@ -50,12 +60,7 @@ async function readCsvText(
   signal: AbortSignal | undefined,
 ): Promise<string> {
   const sizeBytes = (await fileSystem.getFileSize(uri)) ?? 0;
-  if (sizeBytes > MAX_IMPORT_BYTES) {
-    throw new AppError(
-      "IMPORT_FILE_TOO_LARGE",
-      `sizeBytes ${sizeBytes} exceeds MAX_IMPORT_BYTES ${MAX_IMPORT_BYTES}`,
-    );
-  }
+  assertImportSize(sizeBytes);
   if (sizeBytes === 0) throw new AppError("IMPORT_FILE_EMPTY", "sizeBytes is 0");
   const text = await decodeText(await readFileBytes(fileSystem, uri), signal);
   return text.replace(/\r\n?/g, "\n").replaceAll("\0", "");
@@ -105,17 +110,37 @@ export async function previewDaylioImport(
   return buildImportPreview(newRows, rowCount - newRows.length - skippedRows.length, skippedRows);
 }
 
+/** A file handle cannot seek in every Android provider, so the user's original is copied first. */
+async function previewOriginalFile(
+  context: ServiceContext,
+  uri: string,
+  options: ProgressOptions,
+): Promise<ImportPreview> {
+  const directory = await createTemporaryDirectory(context);
+  try {
+    const copyUri = directory.getFileUri("import.csv");
+    await context.fileSystem.copyFile(uri, copyUri);
+    return await previewDaylioImport(context, copyUri, options);
+  } finally {
+    await directory.remove();
+  }
+}
+
 /** Opens the file picker and previews the chosen file. Returns null when the user cancels. */
 export async function pickDaylioFile(
   context: ServiceContext,
   options: ProgressOptions = {},
 ): Promise<{ fileName: string; preview: ImportPreview } | null> {
-  const file = await context.documents.pick(CSV_MIME_TYPES);
+  const file = await context.documents.pickInPlace(CSV_MIME_TYPES);
   if (!file) return null;
   try {
+    const sizeBytes = file.sizeBytes ?? 0;
+    assertImportSize(sizeBytes);
+    await assertFreeSpace(context, sizeBytes);
     options.onProgress?.(0);
-    return { fileName: file.name, preview: await previewDaylioImport(context, file.uri, options) };
+    const previewFile = file.isCopy ? previewDaylioImport : previewOriginalFile;
+    return { fileName: file.name, preview: await previewFile(context, file.uri, options) };
   } finally {
-    await context.fileSystem.remove(file.uri);
+    if (file.isCopy) await context.fileSystem.remove(file.uri);
   }
 }
