@@ -1,6 +1,7 @@
 import { screen } from "expo-router/testing-library";
 import range from "lodash/range";
 
+import { sealAndConfirm } from "../support/compose";
 import { advanceTimers, press, renderApp, typeText, waitForPathname } from "../support/renderApp";
 import { storeEntries } from "../support/storedEntries";
 import { launchWithLetters } from "../support/storedLetters";
@@ -39,6 +40,21 @@ test("shows a sealed letter's title and condition, and none of its body", async 
     await screen.findByRole("button", { name: "The heron, Opens on 2030-01-01" }),
   ).toBeOnTheScreen();
   expect(screen.queryByText(/secret/)).toBeNull();
+});
+
+test("keeps no snippet of a draft that was opened from the results and sealed", async () => {
+  const device = await launchWithLetters([
+    { state: "draft", title: "The heron", body: "<p>A secret bird</p>" },
+  ]);
+  await renderApp({ device, url: "/search" });
+  await searchFor("heron");
+  await press("The heron, Draft, A secret bird");
+
+  await sealAndConfirm();
+  await press("Skip");
+  await waitForPathname("/letters");
+
+  expect(screen.queryByText(/secret/, { includeHiddenElements: true })).toBeNull();
 });
 
 test.each([
