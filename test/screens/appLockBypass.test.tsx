@@ -16,37 +16,25 @@ import { advanceTimers, createTestUiAdapters, press } from "../support/renderApp
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
-describe("an export that finishes after the app has locked", () => {
-  async function finishExportWhileLocked() {
-    const device = await createLockedDevice();
-    await saveEntry(device, buildEntryInput());
-    const app = await launchApp(device, "authenticated", "/settings");
-    jest
-      .spyOn(app.fileSystem, "getAvailableBytes")
-      .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 2_000, 1e9)));
-    const moveFile = jest.spyOn(app.fileSystem, "moveFile");
-    await press("Export a readable copy");
+test("holds the share sheet of an export that finishes behind the lock", async () => {
+  const device = await createLockedDevice();
+  await saveEntry(device, buildEntryInput());
+  const app = await launchApp(device, "authenticated", "/settings");
+  jest
+    .spyOn(app.fileSystem, "getAvailableBytes")
+    .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 2_000, 1e9)));
+  const moveFile = jest.spyOn(app.fileSystem, "moveFile");
+  await press("Export a readable copy");
 
-    await backgroundAppUntil(app, "2027-01-11T13:00:00");
-    await advanceTimers(2_000);
-    await waitFor(() => expect(moveFile).toHaveBeenCalled());
-    await advanceTimers(1_000);
-    return app;
-  }
+  await backgroundAppUntil(app, "2027-01-11T13:00:00");
+  await advanceTimers(2_000);
+  // Moving the zip is the last step before the share sheet.
+  await waitFor(() => expect(moveFile).toHaveBeenCalled());
+  await advanceTimers(1_000);
+  expect(app.documents.sharedFiles).toEqual([]);
 
-  test("opens no share sheet above the lock", async () => {
-    const app = await finishExportWhileLocked();
-
-    expect(app.documents.sharedFiles).toEqual([]);
-  });
-
-  test("opens the share sheet after authentication", async () => {
-    const app = await finishExportWhileLocked();
-
-    await unlockApp(app);
-
-    await waitFor(() => expect(app.documents.sharedFiles).toHaveLength(1));
-  });
+  await unlockApp(app);
+  await waitFor(() => expect(app.documents.sharedFiles).toHaveLength(1));
 });
 
 describe("Android's time picker dialog", () => {
