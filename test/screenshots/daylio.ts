@@ -38,6 +38,21 @@ const scenes: Scene[] = [
     },
   },
   {
+    name: "import-mood-picker",
+    async prepare(preview) {
+      await chooseFile(preview, [HEADER, CUSTOM_MOOD_ROW]);
+      await preview.page.getByRole("button", { name: "Match moods" }).click();
+      await preview.page.getByRole("button", { name: "running on empty" }).click();
+    },
+  },
+  {
+    name: "import-no-valid-rows",
+    async prepare(preview) {
+      await chooseFile(preview, [HEADER, "30 May,18:50,rad,,,"]);
+      await preview.page.getByText("Nothing can be imported").waitFor();
+    },
+  },
+  {
     name: "import-done",
     async prepare(preview) {
       await chooseFile(preview, [HEADER, ...ROWS]);

@@ -24,7 +24,7 @@ function padNumber(value: string | number): string {
 }
 
 /** The order of a date such as 01/02/2024. */
-export type DateOrder = "dayFirst" | "monthFirst";
+type DateOrder = "dayFirst" | "monthFirst";
 
 /** Returns null for an invalid date, and for a date such as 01/02/2024 when `order` is null. */
 export function parseDate(cell: string, order: DateOrder | null): LocalDate | null {

@@ -33,12 +33,26 @@ export interface SkippedRow extends LineRange {
   reason: string;
 }
 
-function quoteValue(value: string): string {
+/** Quotes a cell for the user, shortened to 60 characters. */
+export function quoteValue(value: string): string {
   return `“${truncate(value.slice(0, 100), { length: 60, omission: "…" })}”`;
 }
 
 function joinLines(lines: string[]): string {
   return lines.filter((line) => line !== "").join("\n");
+}
+
+function describeInvalidDate(cell: string): string {
+  if (cell === "") return "The date is missing.";
+  const isAmbiguous = parseDate(cell, "dayFirst") && parseDate(cell, "monthFirst");
+  return isAmbiguous
+    ? `The date ${quoteValue(cell)} could start with the day or the month. Write it like 2024-05-30.`
+    : `The date ${quoteValue(cell)} isn't a day written like 2024-05-30.`;
+}
+
+function describeInvalidTime(cell: string): string {
+  if (cell === "") return "The time is missing.";
+  return `The time ${quoteValue(cell)} isn't written like 18:30 or 6:30 pm.`;
 }
 
 function describeLongNote(length: number): string {
@@ -76,21 +90,11 @@ export function createRowParser(
     }
 
     const date = parseDate(getCell("full_date"), dateOrder);
-    if (!date) {
-      if (getCell("full_date") === "") return skipRow("The date is missing.");
-      return skipRow(
-        `The date ${quoteValue(getCell("full_date"))} isn't a day written like 2024-05-30.`,
-      );
-    }
+    if (!date) return skipRow(describeInvalidDate(getCell("full_date")));
     if (date > today) return skipRow(`The date ${date} is in the future.`);
 
     const time = parseTime(getCell("time"));
-    if (!time) {
-      if (getCell("time") === "") return skipRow("The time is missing.");
-      return skipRow(
-        `The time ${quoteValue(getCell("time"))} isn't written like 18:30 or 6:30 pm.`,
-      );
-    }
+    if (!time) return skipRow(describeInvalidTime(getCell("time")));
 
     const moodName = getCell("mood");
     if (moodName === "") return skipRow("The mood is missing.");

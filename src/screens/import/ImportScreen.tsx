@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
+import { Dialog } from "@/components/overlay/Dialog";
 import { useConfirm } from "@/components/overlay/useConfirm";
 import { ProgressBar } from "@/components/ProgressBar";
 import { formatCount } from "@/domain/text";
@@ -19,14 +20,14 @@ import { useDaylioImport } from "./useDaylioImport";
 type ImportFlow = ReturnType<typeof useDaylioImport>;
 
 /** Back returns from the moods to the preview, and asks before it discards the chosen moods. */
-function useBackGuard({ step, hasChosenMoods, cancelTask, showStep }: ImportFlow): void {
+function useBackGuard({ step, hasChosenMoods, cancelTask, setStep }: ImportFlow): void {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isGuarded = step.name === "moods" || (step.name === "preview" && hasChosenMoods);
 
   usePreventRemove(isGuarded, async ({ data }) => {
     cancelTask();
-    if (step.name === "moods") return showStep({ ...step, name: "preview" });
+    if (step.name === "moods") return setStep({ ...step, name: "preview" });
     const isConfirmed = await confirm({
       title: "Leave without importing?",
       message: "The moods you matched won't be remembered.",
@@ -74,10 +75,8 @@ function DoneStep({ importedCount }: { importedCount: number }) {
   );
 }
 
-export function ImportScreen() {
-  const flow = useDaylioImport();
-  const { step, progress, errorMessage } = flow;
-  useBackGuard(flow);
+function CurrentStep({ flow }: { flow: ImportFlow }) {
+  const { step, progress } = flow;
 
   if (progress !== null) {
     const title = step.name === "moods" ? "Adding your check-ins" : "Reading your file";
@@ -86,15 +85,14 @@ export function ImportScreen() {
 
   switch (step.name) {
     case "start":
-      return <StartStep errorMessage={errorMessage} onChooseFile={flow.chooseFile} />;
+      return <StartStep onChooseFile={flow.chooseFile} />;
     case "preview":
       return (
         <PreviewStep
           fileName={step.fileName}
           preview={step.preview}
-          errorMessage={errorMessage}
           onChooseFile={flow.chooseFile}
-          onContinue={() => flow.showStep({ ...step, name: "moods" })}
+          onContinue={() => flow.setStep({ ...step, name: "moods" })}
         />
       );
     case "moods":
@@ -102,7 +100,6 @@ export function ImportScreen() {
         <MoodsStep
           preview={step.preview}
           moodMapping={flow.moodMapping}
-          errorMessage={errorMessage}
           onMapMood={flow.mapMood}
           onImport={() => flow.importRows(step.preview)}
         />
@@ -110,6 +107,26 @@ export function ImportScreen() {
     case "done":
       return <DoneStep importedCount={step.importedCount} />;
   }
+}
+
+export function ImportScreen() {
+  const flow = useDaylioImport();
+  useBackGuard(flow);
+
+  return (
+    <>
+      <CurrentStep flow={flow} />
+      {flow.errorMessage && (
+        <Dialog
+          visible
+          title="Nothing was imported"
+          message={flow.errorMessage}
+          onClose={flow.clearError}
+          actions={<Button label="OK" onPress={flow.clearError} />}
+        />
+      )}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -11,6 +11,7 @@ import { MoodTile } from "@/components/MoodTile";
 import { Sheet } from "@/components/overlay/Sheet";
 import { PagedList } from "@/components/PagedList";
 import type { DaylioMood, ImportPreview, MoodMapping } from "@/domain/daylio/preview";
+import { quoteValue } from "@/domain/daylio/rows";
 import { MOODS, type MoodKey } from "@/domain/moods";
 import { formatCount } from "@/domain/text";
 import { SPACING } from "@/theme/tokens";
@@ -58,22 +59,19 @@ function MoodMappingCard({ daylioMood, mood, onPress }: MoodMappingCardProps) {
 interface MoodsStepProps {
   preview: ImportPreview;
   moodMapping: MoodMapping;
-  errorMessage: string | null;
   onMapMood: (key: string, mood: MoodKey) => void;
   onImport: () => Promise<void>;
 }
 
-export function MoodsStep(props: MoodsStepProps) {
-  const { preview, moodMapping, errorMessage, onMapMood, onImport } = props;
+export function MoodsStep({ preview, moodMapping, onMapMood, onImport }: MoodsStepProps) {
   const [editedMood, setEditedMood] = useState<DaylioMood | null>(null);
   const unmappedCount = preview.moods.filter(({ key }) => !moodMapping.has(key)).length;
 
   return (
     <ImportLayout
       overline={unmappedCount > 0 ? `${unmappedCount} left to match` : "All matched"}
-      title="Your moods"
+      title="Moods"
       isScrollable={false}
-      errorMessage={errorMessage}
       footer={
         <Button
           label={`Import ${formatCount(preview.newRows.length, "check-in")}`}
@@ -95,13 +93,17 @@ export function MoodsStep(props: MoodsStepProps) {
         rowGap={SPACING.sm}
         header={
           <AppText color="textSecondary" style={styles.introduction}>
-            Tap a Daylio mood to choose the one that it becomes here.
+            Tap a mood to choose what it becomes.
           </AppText>
         }
         empty={<View />}
       />
       {editedMood && (
-        <Sheet visible onClose={() => setEditedMood(null)} title={`“${editedMood.name}” becomes`}>
+        <Sheet
+          visible
+          onClose={() => setEditedMood(null)}
+          title={`${quoteValue(editedMood.name)} becomes`}
+        >
           <MoodPicker
             value={moodMapping.get(editedMood.key) ?? null}
             onChange={(mood) => {

@@ -27,27 +27,24 @@ function SkippedRowCard({ firstLine, lastLine, reason }: SkippedRow) {
 interface PreviewStepProps {
   fileName: string;
   preview: ImportPreview;
-  errorMessage: string | null;
   onChooseFile: () => Promise<void>;
   onContinue: () => void;
 }
 
-export function PreviewStep(props: PreviewStepProps) {
-  const { fileName, preview, errorMessage, onChooseFile, onContinue } = props;
+export function PreviewStep({ fileName, preview, onChooseFile, onContinue }: PreviewStepProps) {
   const hasNewRows = preview.newRows.length > 0;
 
   return (
     <ImportLayout
-      overline="Nothing is saved yet"
+      overline="Not saved yet"
       title="Preview"
       isScrollable={false}
-      errorMessage={errorMessage}
       footer={
         <>
           {hasNewRows && <Button label="Match moods" onPress={onContinue} />}
           <Button
             variant={hasNewRows ? "plain" : "primary"}
-            label="Choose another file"
+            label="Change file"
             onPress={onChooseFile}
           />
         </>

@@ -8,15 +8,9 @@ import { SettingsRow } from "@/components/SettingsRow";
 import { ImportLayout } from "./ImportLayout";
 import { MoodTileRow } from "./MoodTileRow";
 
-interface StartStepProps {
-  errorMessage: string | null;
-  onChooseFile: () => Promise<void>;
-}
-
-export function StartStep({ errorMessage, onChooseFile }: StartStepProps) {
+export function StartStep({ onChooseFile }: { onChooseFile: () => Promise<void> }) {
   return (
     <ImportLayout
-      errorMessage={errorMessage}
       footer={
         <Button label="Choose CSV file" icon="document-text-outline" onPress={onChooseFile} />
       }

@@ -8,7 +8,7 @@ import { useServiceContext } from "@/hooks/useServiceContext";
 import { importDaylioRows } from "@/services/import/importDaylioRows";
 import { pickDaylioFile } from "@/services/import/previewDaylioImport";
 
-export type ImportStep =
+type ImportStep =
   | { name: "start" }
   | { name: "preview" | "moods"; fileName: string; preview: ImportPreview }
   | { name: "done"; importedCount: number };
@@ -27,7 +27,6 @@ export function useDaylioImport() {
   async function runTask(task: (options: ProgressOptions) => Promise<void>): Promise<void> {
     if (runningTask.current) return;
     runningTask.current = new AbortController();
-    setErrorMessage(null);
     try {
       await task({ signal: runningTask.current.signal, onProgress: setProgress });
     } catch (error) {
@@ -46,10 +45,8 @@ export function useDaylioImport() {
     /** The completed fraction of the running task, or null. */
     progress,
     errorMessage,
-    showStep(nextStep: ImportStep) {
-      setErrorMessage(null);
-      setStep(nextStep);
-    },
+    clearError: () => setErrorMessage(null),
+    setStep,
     mapMood: (key: string, mood: MoodKey) => setMoodMapping(new Map(moodMapping).set(key, mood)),
     chooseFile: () =>
       runTask(async (options) => {

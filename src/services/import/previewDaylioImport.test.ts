@@ -75,7 +75,11 @@ test("keeps the title and the scales as lines of the note", async () => {
 });
 
 test.each([
-  ["01/02/2020,10:00,rad,,,", "The date “01/02/2020” isn't a day written like 2024-05-30."],
+  [
+    "01/02/2020,10:00,rad,,,",
+    "The date “01/02/2020” could start with the day or the month. Write it like 2024-05-30.",
+  ],
+  ["43981,10:00,rad,,,", "The date “43981” isn't a day written like 2024-05-30."],
   [",10:00,rad,,,", "The date is missing."],
   ["2027-01-12,10:00,rad,,,", "The date 2027-01-12 is in the future."],
   ["2020-05-30,noon,rad,,,", "The time “noon” isn't written like 18:30 or 6:30 pm."],
