@@ -17,6 +17,14 @@ export const searchScenes: Scene[] = [
     prepare: (preview) => searchFor(preview, "heron"),
   },
   {
+    name: "search-mood-filter",
+    hasSampleData: false,
+    async prepare({ page, goto }) {
+      await goto("/search");
+      await page.getByRole("button", { name: "Filter by mood" }).click();
+    },
+  },
+  {
     name: "search-event-filter",
     async prepare({ page, goto }) {
       await goto("/search");

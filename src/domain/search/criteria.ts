@@ -6,7 +6,7 @@ import { normalizeSearchText } from "../text";
 /** Each term is one SQL condition, and SQLite limits the depth of an expression to 1,000. */
 export const MAX_SEARCH_TEXT_LENGTH = 200;
 
-export type SearchScope = "all" | "letters" | "entries";
+type SearchScope = "all" | "letters" | "entries";
 
 export interface SearchFilters {
   scope: SearchScope;

@@ -51,8 +51,12 @@ describe("buildSnippet", () => {
     expect(formatSegments(buildSnippet("x".repeat(200), ["HERON"]))).toBe(`${"x".repeat(140)}…`);
   });
 
-  test("joins lines with one space", () => {
+  test("joins a line that ends in punctuation with one space", () => {
     expect(formatSegments(buildSnippet("Dear me,\n\nhello", ["ME"]))).toBe("Dear [me], hello");
+  });
+
+  test("separates lines without closing punctuation with a middle dot", () => {
+    expect(formatSegments(buildSnippet("Soup\nA walk\n", ["WALK"]))).toBe("Soup · A [walk]");
   });
 
   test("is empty for an empty text", () => {

@@ -16,6 +16,8 @@ const SNIPPET_GRAPHEME_COUNT = 140;
 const LEADING_GRAPHEME_COUNT = 28;
 const BLOCK = new RegExp(`(?:${GRAPHEME.source}){1,${SNIPPET_GRAPHEME_COUNT}}`, GRAPHEME.flags);
 
+const CLOSING_PUNCTUATION = /[.,:;!?…。、，！？،؟]$/;
+
 const ELLIPSIS: TextSegment = { text: "…", isMatch: false };
 
 /**
@@ -66,6 +68,20 @@ function getSnippetStartIndex(graphemes: TextSegment[]): number {
   return earliestIndex + leadingGraphemes.findIndex(({ text }) => text === " ") + 1;
 }
 
+/** Separates lines that have no closing punctuation, such as list items, with a middle dot. */
+function toSingleLine(text: string): string {
+  const lines = text
+    .split("\n")
+    .map((line) => line.trim())
+    .filter((line) => line !== "");
+  return lines
+    .map((line, index) =>
+      index === lines.length - 1 || CLOSING_PUNCTUATION.test(line) ? line : `${line} ·`,
+    )
+    .join(" ")
+    .replace(/\s+/g, " ");
+}
+
 /** Splits all of `text` into matching and other segments. `terms` come from `getSearchTerms`. */
 export function highlightTerms(text: string, terms: string[]): TextSegment[] {
   return mergeSegments(markMatches(text.match(GRAPHEME) ?? [], terms));
@@ -74,7 +90,7 @@ export function highlightTerms(text: string, terms: string[]): TextSegment[] {
 /** Returns a one-line excerpt around the first match, or the start of `text` if it has none. */
 export function buildSnippet(text: string, terms: string[]): TextSegment[] {
   // A body has up to 50,000 characters, so only the blocks near the match are split further.
-  const blocks = text.replace(/\s+/g, " ").trim().match(BLOCK) ?? [];
+  const blocks = toSingleLine(text).match(BLOCK) ?? [];
   const matchBlockIndex = getFirstMatchIndex(markMatches(blocks, terms));
   const nearbyText = blocks.slice(Math.max(0, matchBlockIndex - 1), matchBlockIndex + 3).join("");
 

@@ -6,6 +6,7 @@ import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { joinSegments, type TextSegment } from "@/domain/search/highlight";
 import { SPACING } from "@/theme/tokens";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 import { HighlightedText } from "./HighlightedText";
 
@@ -22,6 +23,8 @@ interface ResultCardProps {
 
 export function ResultCard(props: ResultCardProps) {
   const { thumbnail, title, caption, snippet, tagNames = [], onPress } = props;
+  // A snippet starts before its match, which large text would push past three lines.
+  const isLargeText = useIsLargeText();
   const tags = tagNames.flatMap((name) => [TAG_SEPARATOR, ...name]).slice(1);
   const labelParts = [joinSegments(title), caption, ...[snippet, ...tagNames].map(joinSegments)];
 
@@ -37,7 +40,9 @@ export function ResultCard(props: ResultCardProps) {
         </View>
         <Icon name="chevron-forward" size={18} color="textSecondary" />
       </View>
-      {snippet.length > 0 && <HighlightedText segments={snippet} numberOfLines={3} />}
+      {snippet.length > 0 && (
+        <HighlightedText segments={snippet} numberOfLines={isLargeText ? 6 : 3} />
+      )}
       {tags.length > 0 && (
         <View style={styles.tags}>
           <Icon name="pricetag-outline" size={14} color="textSecondary" />

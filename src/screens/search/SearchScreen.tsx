@@ -37,7 +37,7 @@ export function SearchScreen() {
   return (
     <Screen
       isScrollable={false}
-      header={<ScreenHeader leading="back" overline="Letters and check-ins" title="Search" />}
+      header={<ScreenHeader leading="back" overline="Your journal" title="Search" />}
     >
       <View style={styles.controls}>
         <View style={styles.field}>
@@ -45,7 +45,7 @@ export function SearchScreen() {
             label="Search your journal"
             isLabelHidden
             icon="search-outline"
-            placeholder="A word, a title, an event"
+            placeholder="Word, title or event"
             autoFocus
             autoCapitalize="none"
             autoCorrect={false}
