@@ -1,5 +1,5 @@
 /** Long enough to pick a photo or a file without unlocking again. */
-export const LOCK_TIMEOUT_MS = 60_000;
+const LOCK_TIMEOUT_MS = 60_000;
 
 /** One moment on two clocks. The user can set the first; the second stops while the phone sleeps. */
 export interface ClockReading {

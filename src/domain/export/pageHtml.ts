@@ -21,7 +21,7 @@ const CONTENT_SECURITY_POLICY = [
 
 const DRAFT_ENVELOPE_COLOR = "#DAD4E2";
 
-export interface JournalOverview {
+interface JournalOverview {
   exportDate: LocalDate;
   readLetterCount: number;
   unreadLetterCount: number;

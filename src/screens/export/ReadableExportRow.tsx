@@ -30,7 +30,7 @@ export function ReadableExportRow() {
       <SettingsRow
         icon="book-outline"
         title="Export a readable copy"
-        status="Check-ins and opened letters, to read or print"
+        status="Check-ins and opened letters"
         onPress={exportJournal}
       />
       {runner.dialogs}

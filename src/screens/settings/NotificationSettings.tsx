@@ -76,7 +76,7 @@ export function NotificationSettings() {
       )}
       {needsPermission && permission.data === "requestable" && (
         <Notice
-          message="Your phone needs your permission to show these."
+          message="These need your permission first."
           action={{ label: "Allow notifications", onPress: allow.run }}
         />
       )}

@@ -33,7 +33,7 @@ import { createCheckpoint } from "../zip/checkpoint";
 
 const ENTRY_PAGE_SIZE = 200;
 
-export interface JournalOutput {
+interface JournalOutput {
   uses24HourClock: boolean;
   appendHtml: AppendText;
   appendCsv: AppendText;

@@ -25,7 +25,7 @@ interface ZipFile {
   sizeBytes: number;
 }
 
-export interface ReadableExportOptions extends ProgressOptions {
+interface ReadableExportOptions extends ProgressOptions {
   uses24HourClock?: boolean;
 }
 
