@@ -36,6 +36,16 @@ async function attachEveryType(page: Page): Promise<void> {
   );
 }
 
+/** A photo is emptied instead, because its 404 response would log a console error. */
+function removeMediaFiles(page: Page): Promise<void> {
+  return page.evaluate(async () => {
+    const cache = await caches.open("preview-files");
+    for (const { url } of await cache.keys()) {
+      await (url.endsWith(".jpg") ? cache.put(url, new Response("")) : cache.delete(url));
+    }
+  });
+}
+
 async function scrollToButton(page: Page, name: RegExp): Promise<void> {
   await page.getByRole("button", { name }).evaluate((button) => button.scrollIntoView());
 }
@@ -103,8 +113,9 @@ export const attachmentsScenes: Scene[] = [
   }),
   createComposeScene("reader-missing-files", async (page) => {
     await attachEveryType(page);
-    await page.evaluate(() => caches.delete("preview-files"));
     await sealAndOpen(page, "The first winter");
+    await removeMediaFiles(page);
+    await page.reload();
     await page.getByText(/^Lease/).evaluate((title) => title.scrollIntoView());
   }),
 ];
