@@ -1,7 +1,7 @@
 import { screen } from "expo-router/testing-library";
 
 import { buildDaylioCsv, importCsv } from "../support/daylioFiles";
-import { press, renderApp, waitForPathname } from "../support/renderApp";
+import { advanceTimers, press, renderApp, waitForPathname } from "../support/renderApp";
 import { listStoredEntries } from "../support/storedEntries";
 import { launchServices, type TestDevice } from "../support/testDevice";
 
@@ -84,6 +84,21 @@ test("stays on the moods, with the reason, when the phone is full", async () => 
   expect(await screen.findByText(/out of space/)).toBeOnTheScreen();
   await press("OK");
   expect(screen.getByRole("button", { name: "Import 1 check-in" })).toBeEnabled();
+});
+
+test("Cancel during the import saves nothing and returns to the moods", async () => {
+  const app = await chooseFile(buildDaylioCsv(["2020-05-30,18:50,rad,,,"]));
+  await press("Match moods");
+  jest
+    .spyOn(app.fileSystem, "getAvailableBytes")
+    .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 2_000, 1e9)));
+  await press("Import 1 check-in");
+
+  await press("Cancel");
+  await advanceTimers(2_000);
+
+  expect(await screen.findByRole("button", { name: "Import 1 check-in" })).toBeEnabled();
+  expect(await listStoredEntries(app)).toEqual([]);
 });
 
 test("Back returns to the preview, then asks before it discards the matched moods", async () => {

@@ -53,6 +53,19 @@ const scenes: Scene[] = [
     },
   },
   {
+    name: "import-progress",
+    async prepare(preview) {
+      const { page } = preview;
+      await chooseFile(preview, [HEADER, ...ROWS]);
+      await page.getByRole("button", { name: "Match moods" }).click();
+      // A free-space check that never settles holds the import at its start.
+      await page.evaluate(
+        "void (devTools.context.fileSystem.getAvailableBytes = () => new Promise(() => {}))",
+      );
+      await page.getByRole("button", { name: "Import 4 check-ins" }).click();
+    },
+  },
+  {
     name: "import-done",
     async prepare(preview) {
       await chooseFile(preview, [HEADER, ...ROWS]);

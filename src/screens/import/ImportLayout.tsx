@@ -6,7 +6,7 @@ import { ScreenHeader } from "@/components/ScreenHeader";
 interface ImportLayoutProps {
   overline?: string;
   title?: string;
-  footer: ReactNode;
+  footer?: ReactNode;
   isScrollable?: boolean;
   children: ReactNode;
 }

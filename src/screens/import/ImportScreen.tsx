@@ -44,9 +44,10 @@ interface ProgressStepProps {
   onCancel: () => void;
 }
 
+/** Cancel is not in the footer, where the second tap of a double tap on Import would press it. */
 function ProgressStep({ title, progress, onCancel }: ProgressStepProps) {
   return (
-    <ImportLayout footer={<Button variant="secondary" label="Cancel" onPress={onCancel} />}>
+    <ImportLayout>
       <View style={styles.progress}>
         <View>
           <EmptyState
@@ -56,6 +57,7 @@ function ProgressStep({ title, progress, onCancel }: ProgressStepProps) {
           />
         </View>
         <ProgressBar progress={progress} label={title} />
+        <Button variant="secondary" label="Cancel" onPress={onCancel} style={styles.cancelButton} />
       </View>
     </ImportLayout>
   );
@@ -131,4 +133,5 @@ export function ImportScreen() {
 
 const styles = StyleSheet.create({
   progress: { flex: 1, justifyContent: "center", paddingHorizontal: SPACING.xl },
+  cancelButton: { marginTop: SPACING.xl },
 });
