@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "@/theme/ThemeProvider";
 import { SPACING } from "@/theme/tokens";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
@@ -34,13 +35,19 @@ export function Chip({
 }: ChipProps) {
   const { colors } = useTheme();
   const controlColors = useControlColors();
+  const isLargeText = useIsLargeText();
   const color = isSelected ? "onPrimary" : "textPrimary";
   const selectedColors = { backgroundColor: colors.primary, borderColor: colors.primary };
 
   const pill = (
     <View style={[styles.pill, isSelected ? selectedColors : controlColors]}>
       {icon && <Icon name={icon} size={15} color={color} />}
-      <AppText variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
+      <AppText
+        variant="captionStrong"
+        color={color}
+        numberOfLines={isLargeText ? 2 : 1}
+        style={styles.label}
+      >
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={15} color={color} />}
