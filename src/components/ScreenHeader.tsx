@@ -1,4 +1,4 @@
-import { router, useNavigation } from "expo-router";
+import { useNavigation } from "expo-router";
 import { DrawerActions } from "expo-router/react-navigation";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -7,6 +7,7 @@ import { COMPACT_WIDTH, SIZES, SPACING } from "@/theme/tokens";
 
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
+import { navigateBack } from "./navigateBack";
 import type { PressHandler } from "./usePressGuard";
 
 const LEADING_BUTTONS = {
@@ -88,8 +89,7 @@ function LeadingButton({ type, badge, onPress }: LeadingButtonProps) {
 
   function navigate() {
     if (type === "menu") navigation.dispatch(DrawerActions.openDrawer());
-    else if (router.canGoBack()) router.back();
-    else router.replace("/");
+    else navigateBack();
   }
 
   return <IconButton {...LEADING_BUTTONS[type]} badge={badge} onPress={onPress ?? navigate} />;

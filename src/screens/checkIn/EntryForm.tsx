@@ -7,6 +7,7 @@ import { Card } from "@/components/Card";
 import { DateTimeSheet } from "@/components/DateTimeSheet";
 import { IconButton } from "@/components/IconButton";
 import { MoodPicker } from "@/components/MoodPicker";
+import { navigateBack } from "@/components/navigateBack";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { TextField } from "@/components/TextField";
@@ -22,7 +23,7 @@ import { SPACING } from "@/theme/tokens";
 import { EventTagField } from "./EventTagField";
 import { LocationField } from "./LocationField";
 import { UnlockedLettersSheet } from "./UnlockedLettersSheet";
-import { closeForm, useEntryForm } from "./useEntryForm";
+import { useEntryForm } from "./useEntryForm";
 import { AttachmentEditor } from "../attachments/AttachmentEditor";
 import { formatDayHeading } from "../journal/dayLabels";
 
@@ -129,7 +130,7 @@ export function EntryForm({ entry, initialDate }: EntryFormProps) {
           onClose={() => setIsDatePickerOpen(false)}
         />
       )}
-      <UnlockedLettersSheet letters={form.unlockedLetters} onClose={closeForm} />
+      <UnlockedLettersSheet letters={form.unlockedLetters} onClose={navigateBack} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
-import { router } from "expo-router";
 import isEqual from "lodash/isEqual";
 import { useState } from "react";
 
+import { navigateBack } from "@/components/navigateBack";
 import { useConfirm } from "@/components/overlay/useConfirm";
 import { useToast } from "@/components/overlay/useToast";
 import type { LocalDate } from "@/domain/dates";
@@ -17,11 +17,6 @@ import { saveEntry } from "@/services/entries/saveEntry";
 import { getAllTagNames, getInitialValues, type EntryFormValues } from "./entryFormValues";
 import { useDiscardGuard } from "./useDiscardGuard";
 import { useUnsavedPhotoCleanup } from "./useUnsavedPhotoCleanup";
-
-export function closeForm(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace("/");
-}
 
 /** The state and actions of the form for `entry`, or for a new entry when it is null. */
 export function useEntryForm(entry: Entry | null, initialDate: LocalDate) {
@@ -50,7 +45,7 @@ export function useEntryForm(entry: Entry | null, initialDate: LocalDate) {
     system.playHaptic("success");
     if (letters.length > 0) return setUnlockedLetters(letters);
     showToast("Check-in saved");
-    closeForm();
+    navigateBack();
   });
 
   const remove = useAction(async () => {
@@ -63,7 +58,7 @@ export function useEntryForm(entry: Entry | null, initialDate: LocalDate) {
     if (!isConfirmed) return;
     await commitForm(() => deleteEntry(context, id));
     showToast("Check-in deleted");
-    closeForm();
+    navigateBack();
   });
 
   function updateValues(changes: Partial<EntryFormValues>): void {
