@@ -195,3 +195,12 @@ test("shows the sealed letter in Letters although the Draft filter was set", asy
 
   expect(await screen.findByRole("button", { name: /^Thirty, Opens on/ })).toBeOnTheScreen();
 });
+
+test.each([
+  ["2027-06-02", "Wednesday, 2 June 2027"],
+  ["2027-02-30", "Choose a day"],
+])("starts with the unlockDate parameter %s shown as %s", async (unlockDate, expectedLabel) => {
+  await renderApp({ url: `/compose?unlockDate=${unlockDate}` });
+
+  expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+});

@@ -87,7 +87,11 @@ function EmptyDay({ date, today }: { date: LocalDate; today: LocalDate }) {
         {isFuture ? "No letter opens on this day." : "No check-in on this day."}
       </AppText>
       {isFuture ? (
-        <Button label="Write letter" variant="secondary" onPress={() => router.push("/compose")} />
+        <Button
+          label="Write letter"
+          variant="secondary"
+          onPress={() => router.push({ pathname: "/compose", params: { unlockDate: date } })}
+        />
       ) : (
         <Button
           label="Add a check-in"

@@ -11,14 +11,22 @@ import { ComposeForm } from "./ComposeForm";
 import { type ComposeParams, type ComposeSource, loadComposeSource } from "./loadComposeSource";
 
 export function ComposeScreen() {
-  const { id, replyTo } = useLocalSearchParams<{ id?: string; replyTo?: string }>();
+  const { id, replyTo, unlockDate } =
+    useLocalSearchParams<Partial<Record<keyof ComposeParams, string>>>();
 
   // A deep link can change the parameters of this route; the key then starts a new form.
-  return <ComposeLoader key={`${id}/${replyTo}`} id={id} replyTo={replyTo} />;
+  return (
+    <ComposeLoader
+      key={`${id}/${replyTo}/${unlockDate}`}
+      id={id}
+      replyTo={replyTo}
+      unlockDate={unlockDate}
+    />
+  );
 }
 
 /** Loads only on demand: the form owns the draft, and `useQuery` would load after each autosave. */
-function ComposeLoader({ id: initialId, replyTo }: ComposeParams) {
+function ComposeLoader({ id: initialId, replyTo, unlockDate }: ComposeParams) {
   const context = useServiceContext();
   const [id, setId] = useState(initialId);
   const [source, setSource] = useState<ComposeSource>();
@@ -26,10 +34,10 @@ function ComposeLoader({ id: initialId, replyTo }: ComposeParams) {
 
   useEffect(() => {
     if (source || error) return;
-    loadComposeSource(context, { id, replyTo }).then(setSource, (thrown) =>
+    loadComposeSource(context, { id, replyTo, unlockDate }).then(setSource, (thrown) =>
       setError(toError(thrown)),
     );
-  }, [context, error, id, replyTo, source]);
+  }, [context, error, id, replyTo, source, unlockDate]);
 
   const reloadDraft = useCallback((draftId: string) => {
     setId(draftId);

@@ -1,3 +1,4 @@
+import { localDateSchema } from "@/domain/dates";
 import type { DraftInput } from "@/domain/letter";
 import { getLetterTitle } from "@/domain/letterLabels";
 import type { ServiceContext } from "@/services/context";
@@ -9,6 +10,8 @@ export interface ComposeParams {
   id?: string | undefined;
   /** The letter that a new draft answers. */
   replyTo?: string | undefined;
+  /** The initial `unlockDate` of a new draft. A value that is not a date is ignored. */
+  unlockDate?: string | undefined;
 }
 
 export interface EditableSource {
@@ -23,7 +26,7 @@ export type ComposeSource = EditableSource | { type: "notDraft"; id: string };
 
 export async function loadComposeSource(
   context: ServiceContext,
-  { id, replyTo }: ComposeParams,
+  { id, replyTo, unlockDate }: ComposeParams,
 ): Promise<ComposeSource> {
   const storedDraft = id ? await getDraft(context, id) : null;
   if (id && !storedDraft) return { type: "notDraft", id };
@@ -42,7 +45,7 @@ export async function loadComposeSource(
       title: "",
       body: "",
       kind: "date",
-      unlockDate: null,
+      unlockDate: localDateSchema.safeParse(unlockDate).data ?? null,
       unlockMood: null,
       goalText: null,
       replyToId: readLetter?.id ?? null,
