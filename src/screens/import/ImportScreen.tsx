@@ -81,7 +81,7 @@ function CurrentStep({ flow }: { flow: ImportFlow }) {
   const { step, progress } = flow;
 
   if (progress !== null) {
-    const title = step.name === "moods" ? "Adding your check-ins" : "Reading your file";
+    const title = step.name === "moods" ? "Adding your days" : "Reading your file";
     return <ProgressStep title={title} progress={progress} onCancel={flow.cancelTask} />;
   }
 
@@ -132,6 +132,6 @@ export function ImportScreen() {
 }
 
 const styles = StyleSheet.create({
-  progress: { flex: 1, justifyContent: "center", paddingHorizontal: SPACING.xl },
+  progress: { flexGrow: 1, justifyContent: "center", paddingHorizontal: SPACING.xl },
   cancelButton: { marginTop: SPACING.xl },
 });

@@ -76,7 +76,7 @@ export function NotificationSettings() {
       )}
       {needsPermission && permission.data === "requestable" && (
         <Notice
-          message="These need your permission first."
+          message="Notifications need your permission."
           action={{ label: "Allow notifications", onPress: allow.run }}
         />
       )}
