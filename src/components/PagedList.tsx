@@ -16,7 +16,7 @@ interface PagedQuery<Item> {
   items: readonly Item[] | undefined;
   error: Error | null;
   retry: () => void;
-  loadMore: () => void;
+  loadMore: (() => void) | null;
   hasMore: boolean;
 }
 

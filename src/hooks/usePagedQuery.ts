@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { useCallback, useRef, useState } from "react";
 
 import { toError } from "@/domain/errors";
@@ -19,7 +20,8 @@ export interface PagedQuery<Item> {
   items: Item[] | undefined;
   error: Error | null;
   hasMore: boolean;
-  loadMore(): void;
+  /** Null while the screen is not focused: a hidden list can measure as empty and never fill. */
+  loadMore: (() => void) | null;
   retry(): void;
 }
 
@@ -38,6 +40,7 @@ export function usePagedQuery<Item, Cursor>(
   loadPage: PageFunction<Item, Cursor>,
 ): PagedQuery<Item> {
   const context = useServiceContext();
+  const isFocused = useIsFocused();
   const loaded = useRef({ loadPage, itemCount: 0 });
   const pendingPage = useRef<Page<Item, Cursor> | null>(null);
   const [extension, setExtension] = useState<Extension<Item, Cursor> | null>(null);
@@ -76,7 +79,7 @@ export function usePagedQuery<Item, Cursor>(
     items: page?.items,
     error: error ?? currentExtension?.error ?? null,
     hasMore: page !== undefined && page.nextCursor !== null,
-    loadMore,
+    loadMore: isFocused ? loadMore : null,
     retry,
   };
 }

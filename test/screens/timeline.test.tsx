@@ -43,16 +43,18 @@ test("shows the day of creation instead of a time on a backdated entry", async (
   expect(screen.getByText("Added 11 January 2027")).toBeOnTheScreen();
 });
 
-test("loads the next page at the end of the list", async () => {
+async function renderTimeline(entryCount: number) {
   const device = await launchServices();
-  for (let dayIndex = 0; dayIndex < 31; dayIndex++) {
+  for (let dayIndex = 0; dayIndex < entryCount; dayIndex++) {
     const date = addToDate("2027-01-11", -dayIndex, "day");
     await saveEntry(device, buildEntryInput({ date, note: `Entry ${dayIndex}` }));
   }
   await renderApp({ device, url: "/timeline" });
   await screen.findByText("Entry 0");
+}
 
-  fireEvent.scroll(screen.getByTestId("timeline"), {
+async function scrollToEndOfFirstPage() {
+  fireEvent.scroll(screen.getByTestId("timeline", { includeHiddenElements: true }), {
     nativeEvent: {
       contentOffset: { x: 0, y: 2_300 },
       contentSize: { width: 390, height: 3_200 },
@@ -60,8 +62,25 @@ test("loads the next page at the end of the list", async () => {
     },
   });
   await advanceTimers(500);
+}
+
+test("loads the next page at the end of the list", async () => {
+  await renderTimeline(31);
+
+  await scrollToEndOfFirstPage();
 
   expect(await screen.findByText("Entry 30")).toBeOnTheScreen();
+});
+
+test("loads no further page while another screen covers the list", async () => {
+  await renderTimeline(31);
+  await press("Search");
+  await waitForPathname("/search");
+
+  await scrollToEndOfFirstPage();
+
+  expect(screen.getByText("Entry 29", { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(screen.queryByText("Entry 30", { includeHiddenElements: true })).toBeNull();
 });
 
 test("opens the map from a location chip", async () => {
