@@ -1,12 +1,13 @@
+import memoize from "lodash/memoize";
+import times from "lodash/times";
+import uniq from "lodash/uniq";
+
 import { MEDIA_DIRECTORY, type Attachment, type OwnerType } from "@/domain/attachment";
 import type { BackupData } from "@/domain/backup/format";
 import { addToDate, toDateTime, type Instant, type LocalDate } from "@/domain/dates";
 import type { EntryRecord, EventTag } from "@/domain/entry";
 import { ENVELOPE_COLORS, type LetterKind, type LetterRecord } from "@/domain/letter";
 import { MOOD_KEYS } from "@/domain/moods";
-import memoize from "lodash/memoize";
-import times from "lodash/times";
-import uniq from "lodash/uniq";
 
 import { createRandom, type Random } from "./random";
 import { generateLetterBody, generateText, generateTitle, TAG_NAMES } from "./text";

@@ -1,8 +1,9 @@
+import { Buffer } from "buffer";
+
 import { backupSettingsSchema } from "@/domain/backup/format";
 import { commitRestore } from "@/services/backup/commitRestore";
 import { getCurrentTime, type ServiceContext } from "@/services/context";
 import { writeFileBytes } from "@/services/storage/fileContents";
-import { Buffer } from "buffer";
 
 import {
   generateJournal,
