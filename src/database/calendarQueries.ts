@@ -1,9 +1,10 @@
 import type { LocalDate } from "@/domain/dates";
-import type { DayMood } from "@/domain/entry";
+import type { DayMood, Entry } from "@/domain/entry";
 import type { LetterSummary } from "@/domain/letter";
 import type { MoodKey } from "@/domain/moods";
 import type { SqlExecutor } from "@/platform/sqlite/types";
 
+import { ENTRY_COLUMNS, loadEntryDetails, type EntryRow } from "./entryRepository";
 import { LETTER_SUMMARY_COLUMNS } from "./letterRepository";
 import { getFirst } from "./queries";
 
@@ -31,26 +32,28 @@ export async function findFirstEntryDate(sql: SqlExecutor): Promise<LocalDate | 
   return row?.date ?? null;
 }
 
-/** Lists the days with an entry that have the month and day of `date` in an earlier year. */
-export async function listAnniversaryDates(
+/** Lists the latest entry of `date`'s month and day in each earlier year, nearest year first. */
+export async function listAnniversaryEntries(
   sql: SqlExecutor,
   date: LocalDate,
   limit: number,
-): Promise<LocalDate[]> {
-  // One index lookup for each year of the journal.
-  const rows = await sql.getAll<{ anniversary: LocalDate }>(
+): Promise<Entry[]> {
+  // One index lookup for each year of the journal. CROSS JOIN fixes the join order.
+  const rows = await sql.getAll<EntryRow>(
     `WITH RECURSIVE years (year) AS (
        SELECT CAST(substr(?, 1, 4) AS INTEGER) - 1
        UNION ALL
        SELECT year - 1 FROM years
        WHERE year > CAST(substr((SELECT min(date) FROM entries), 1, 4) AS INTEGER)
      )
-     SELECT printf('%04d', year) || substr(?, 5) AS anniversary FROM years
-     WHERE EXISTS (SELECT 1 FROM entries WHERE date = anniversary)
+     SELECT ${ENTRY_COLUMNS} FROM years CROSS JOIN entries ON entries.rowid = (
+       SELECT rowid FROM entries WHERE date = printf('%04d', year) || substr(?, 5)
+       ORDER BY created_at DESC, id DESC LIMIT 1
+     )
      ORDER BY year DESC LIMIT ?`,
     [date, date, limit],
   );
-  return rows.map((row) => row.anniversary);
+  return loadEntryDetails(sql, rows);
 }
 
 /** Lists the moods that occur in the range, most frequent first. */

@@ -97,16 +97,23 @@ export async function markLetterSealed(
   );
 }
 
+const DATE_LETTERS = "letters INDEXED BY letters_by_unlock_date";
+const IS_DUE = "state = 'sealed' AND unlock_date <= ? AND kind = 'date'";
+
+export async function hasDueLetters(sql: SqlExecutor, today: LocalDate): Promise<boolean> {
+  const statement = `SELECT 1 FROM ${DATE_LETTERS} WHERE ${IS_DUE} LIMIT 1`;
+  return (await getFirst(sql, statement, [today])) !== null;
+}
+
 export async function unlockLettersByDate(
   sql: SqlExecutor,
   today: LocalDate,
   now: Instant,
 ): Promise<void> {
-  await sql.run(
-    `UPDATE letters INDEXED BY letters_by_unlock_date SET state = 'unlocked', unlocked_at = ?
-     WHERE state = 'sealed' AND unlock_date <= ? AND kind = 'date'`,
-    [now, today],
-  );
+  await sql.run(`UPDATE ${DATE_LETTERS} SET state = 'unlocked', unlocked_at = ? WHERE ${IS_DUE}`, [
+    now,
+    today,
+  ]);
 }
 
 /** Unlocks the letters for `mood` that were sealed before `entryDate`, and returns them. */

@@ -31,7 +31,8 @@ export function toLocalTime(instant: Date | Instant): LocalTime {
 
 /** Returns the instant of `time` on `date` in the device's current time zone. */
 export function toDateTime(date: LocalDate, time: LocalTime): Date {
-  return moment(`${date}T${time}`, `${LOCAL_DATE_FORMAT}THH:mm`, true).toDate();
+  // Without an offset, `Date` parses as local time. moment's parser would dominate a launch.
+  return new Date(`${date}T${time}:00`);
 }
 
 export function addToDate(date: LocalDate, amount: number, unit: DateUnit): LocalDate {

@@ -3,7 +3,7 @@ import memoize from "lodash/memoize";
 import truncate from "lodash/truncate";
 import uniqBy from "lodash/uniqBy";
 
-import type { LocalDate, LocalTime } from "../dates";
+import { toDateTime, type LocalDate, type LocalTime } from "../dates";
 import { getTagKey, type EntryRecord } from "../entry";
 import { MAX_NOTE_LENGTH, MAX_TAG_NAME_LENGTH } from "../limits";
 import type { MoodKey } from "../moods";
@@ -126,8 +126,7 @@ export function createRowParser(
 
 /** The row's time is read in the device's current time zone, since the file names none. */
 export function toEntryRecord(row: DaylioRow, mood: MoodKey, eventTagIds: string[]): EntryRecord {
-  // `toDateTime` gives the same instant, but moment's parser would dominate a large import.
-  const createdAt = new Date(`${row.date}T${row.time}:00`).toISOString();
+  const createdAt = toDateTime(row.date, row.time).toISOString();
   return {
     id: row.id,
     date: row.date,

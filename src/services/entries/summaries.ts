@@ -7,11 +7,10 @@ import {
   countEntriesByMoodAndTag,
   countSealedLettersByDate,
   findFirstEntryDate,
-  listAnniversaryDates,
+  listAnniversaryEntries,
   listDayMoods,
   listSealedLettersOnDate,
 } from "@/database/calendarQueries";
-import { listEntryItemsOnDate } from "@/database/timelineQueries";
 import { DAYS_PER_WEEK, type PeriodUnit } from "@/domain/calendar";
 import { addToDate, getDateRange, type LocalDate } from "@/domain/dates";
 import type { DayMood, Entry } from "@/domain/entry";
@@ -55,11 +54,14 @@ export interface YearSummary {
 export function getWeekSummary(context: ServiceContext): Promise<WeekSummary> {
   const { today } = getCurrentTime(context);
   const start = addToDate(today, 1 - DAYS_PER_WEEK, "day");
-  return context.database.read(async (sql) => ({
-    dates: range(DAYS_PER_WEEK).map((dayIndex) => addToDate(start, dayIndex, "day")),
-    moodsByDate: keyBy(await listDayMoods(sql, { start, end: today }), "date"),
-    isJournalEmpty: (await findFirstEntryDate(sql)) === null,
-  }));
+  return context.database.read(async (sql) => {
+    const dayMoods = await listDayMoods(sql, { start, end: today });
+    return {
+      dates: range(DAYS_PER_WEEK).map((dayIndex) => addToDate(start, dayIndex, "day")),
+      moodsByDate: keyBy(dayMoods, "date"),
+      isJournalEmpty: dayMoods.length === 0 && (await findFirstEntryDate(sql)) === null,
+    };
+  });
 }
 
 /** Counts the entries of the month or year that contains `date`. */
@@ -117,12 +119,5 @@ export function getLettersOpeningOn(
 /** Returns the latest entry of today's month and day in each of the nearest earlier years. */
 export function getEntriesOnThisDay(context: ServiceContext): Promise<Entry[]> {
   const { today } = getCurrentTime(context);
-  return context.database.read(async (sql) => {
-    const entries: Entry[] = [];
-    for (const date of await listAnniversaryDates(sql, today, MAX_EARLIER_YEAR_COUNT)) {
-      const items = await listEntryItemsOnDate(sql, date, { cursor: null, limit: 1 });
-      entries.push(...items.map((item) => item.entry));
-    }
-    return entries;
-  });
+  return context.database.read((sql) => listAnniversaryEntries(sql, today, MAX_EARLIER_YEAR_COUNT));
 }
