@@ -1,3 +1,4 @@
+import { File } from "expo-file-system";
 import * as zipArchive from "react-native-zip-archive";
 
 import { deviceArchives } from "./deviceArchives";
@@ -12,8 +13,16 @@ jest.mock("react-native-zip-archive", () => ({
 }));
 
 const mockDeleteFile = jest.fn();
+const mockListDirectory = jest.fn((): unknown[] => []);
 jest.mock("expo-file-system", () => ({
-  File: jest.fn(() => ({ exists: true, delete: mockDeleteFile })),
+  File: class {
+    exists = true;
+    delete = mockDeleteFile;
+  },
+  Directory: class {
+    exists = true;
+    list = mockListDirectory;
+  },
 }));
 
 const native = jest.mocked(zipArchive);
@@ -87,6 +96,15 @@ test.each([
   await expect(deviceArchives.extract("file:///a.zip", "file:///b")).rejects.toMatchObject({
     code,
   });
+});
+
+test("maps ERR_WRONG_PASSWORD to BACKUP_CORRUPT once an output file exists", async () => {
+  native.unzipWithPassword.mockRejectedValueOnce(createNativeError("ERR_WRONG_PASSWORD"));
+  mockListDirectory.mockReturnValueOnce([new File("file:///b/backup.zip")]);
+
+  await expect(
+    deviceArchives.extract("file:///a.zip", "file:///b", { password: "KEY" }),
+  ).rejects.toMatchObject({ code: "BACKUP_CORRUPT" });
 });
 
 test("maps ERR_ZIP to BACKUP_ENCRYPTION_FAILED", async () => {

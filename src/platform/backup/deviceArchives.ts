@@ -1,4 +1,4 @@
-import { File } from "expo-file-system";
+import { Directory, File } from "expo-file-system";
 import {
   EncryptionMethods,
   ErrorCodes,
@@ -10,7 +10,7 @@ import {
   zipWithPassword,
 } from "react-native-zip-archive";
 
-import { AppError, type ErrorCode } from "@/domain/errors";
+import { AppError, getErrorCode, type ErrorCode } from "@/domain/errors";
 import type { ProgressOptions } from "@/domain/progress";
 
 import type { Archives } from "./types";
@@ -48,6 +48,11 @@ async function runNativeTask(
   }
 }
 
+function hasExtractedFile(directoryUri: string): boolean {
+  const directory = new Directory(directoryUri);
+  return directory.exists && directory.list().some((child) => child instanceof File);
+}
+
 export const deviceArchives: Archives = {
   async list(archiveUri) {
     try {
@@ -61,13 +66,21 @@ export const deviceArchives: Archives = {
   },
 
   // Both platforms verify each entry's CRC: zip4j at its last byte, minizip when it is closed.
-  extract(archiveUri, directoryUri, { password, ...options } = {}) {
+  async extract(archiveUri, directoryUri, { password, ...options } = {}) {
     const [source, target] = [toPath(archiveUri), toPath(directoryUri)];
-    return runNativeTask(options, "BACKUP_CORRUPT", (abortOptions) =>
-      password === undefined
-        ? unzip(source, target, abortOptions)
-        : unzipWithPassword(source, target, password, abortOptions),
-    );
+    try {
+      await runNativeTask(options, "BACKUP_CORRUPT", (abortOptions) =>
+        password === undefined
+          ? unzip(source, target, abortOptions)
+          : unzipWithPassword(source, target, password, abortOptions),
+      );
+    } catch (cause) {
+      // iOS gives ERR_WRONG_PASSWORD for damaged content too. It creates an output file only after
+      // the password has passed the entry's verifier.
+      if (getErrorCode(cause) !== "BACKUP_KEY_WRONG" || !hasExtractedFile(directoryUri))
+        throw cause;
+      throw new AppError("BACKUP_CORRUPT", "An entry failed after its password check", { cause });
+    }
   },
 
   async encrypt(sourceUri, destinationUri, password, options = {}) {

@@ -19,8 +19,8 @@ export interface Archives {
    */
   list(archiveUri: string): Promise<ArchiveEntry[]>;
   /**
-   * Extracts every file and verifies its checksum. Rejects with `BACKUP_KEY_WRONG`,
-   * `BACKUP_CORRUPT` or `CANCELLED`, and may then leave files in `directoryUri`.
+   * Extracts every file into the new directory `directoryUri`, and verifies its checksum. Rejects
+   * with `BACKUP_KEY_WRONG`, `BACKUP_CORRUPT` or `CANCELLED`, and may then leave files there.
    */
   extract(archiveUri: string, directoryUri: string, options?: ExtractOptions): Promise<void>;
   /**
