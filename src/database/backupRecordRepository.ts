@@ -34,11 +34,19 @@ export function listEventTagRecords(sql: SqlExecutor, afterId: string): Promise<
   ]);
 }
 
-/** Lists the attachments of each owner in display order. */
-export function listAllAttachments(sql: SqlExecutor): Promise<Attachment[]> {
+/** Pages through the attachments of each owner in display order. */
+export function listAttachmentRecords(sql: SqlExecutor, afterId: string): Promise<Attachment[]> {
+  const key = "owner_type, owner_id, position, rowid";
+  const condition = `WHERE (${key}) > (SELECT ${key} FROM attachments WHERE id = ?)`;
   return sql.getAll(
-    `SELECT ${ATTACHMENT_COLUMNS} FROM attachments ORDER BY owner_type, owner_id, position`,
+    `SELECT ${ATTACHMENT_COLUMNS} FROM attachments ${afterId ? condition : ""}
+     ORDER BY ${key} LIMIT 500`,
+    afterId ? [afterId] : [],
   );
+}
+
+export function listAllAttachments(sql: SqlExecutor): Promise<Attachment[]> {
+  return sql.getAll(`SELECT ${ATTACHMENT_COLUMNS} FROM attachments`);
 }
 
 export interface JournalSize extends JournalCounts {

@@ -89,6 +89,21 @@ describe("export", () => {
     await expectIdenticalRestore(await exportZip(source));
   });
 
+  test("lets a save complete while data.json is written, and includes it", async () => {
+    const { openWriter } = source.fileSystem;
+    jest.spyOn(source.fileSystem, "openWriter").mockImplementationOnce(async (uri) => {
+      const writer = await openWriter(uri);
+      async function write(bytes: Uint8Array): Promise<void> {
+        const isAfterLetters = Buffer.from(bytes).includes('"entries":[');
+        if (isAfterLetters) await saveDraft(source, buildDraft({ title: "Written meanwhile" }));
+        await writer.write(bytes);
+      }
+      return { ...writer, write };
+    });
+
+    await expectIdenticalRestore(await exportZip(source));
+  });
+
   test("is refused when data.json would be too large to restore", async () => {
     await source.database.write((sql) =>
       sql.run("UPDATE letters SET body = hex(zeroblob(50000001)) WHERE id = 'draft'"),
@@ -122,6 +137,15 @@ describe("restore", () => {
     for (let index = 0; index < 510; index += 1) {
       await saveEntry(source, buildEntryInput({ tagNames: [`tag ${index}`] }));
       if (index < 110) await saveDraft(source, buildDraft({ replyToId: "read" }));
+    }
+
+    await expectIdenticalRestore(await exportZip(source));
+  });
+
+  test("returns the order of attachments that span two pages", async () => {
+    for (let entryIndex = 0; entryIndex < 56; entryIndex += 1) {
+      const photos = await Promise.all(Array.from({ length: 9 }, () => createMediaFile(source)));
+      await saveEntry(source, buildEntryInput({ photos }));
     }
 
     await expectIdenticalRestore(await exportZip(source));

@@ -3,6 +3,7 @@ export const BACKUP_ERROR_MESSAGES = {
   BACKUP_BUSY: "A backup or restore is still running. Try again when it has finished.",
   BACKUP_FILE_UNREADABLE: "One of your attachments couldn't be read. Please try again.",
   BACKUP_ENCRYPTION_FAILED: "The backup couldn't be encrypted. Free up some space, then try again.",
+  JOURNAL_CHANGED: "Your journal changed while it was being packed. Please try again.",
   JOURNAL_TOO_LARGE:
     "Your journal holds over 100 MB of text, more than a backup can restore, so none was made. You can still save a readable copy from Settings.",
   BACKUP_NOT_ZIP: "This file isn't a zip. Choose a backup made by Dear Later.",

@@ -8,7 +8,7 @@ export interface BackupVersion {
   sizeBytes: number;
 }
 
-/** A place that holds archives. They pass as file URIs, since one may not fit in memory. */
+/** Storage for archives. They pass as file URIs, since one may not fit in memory. */
 export interface BackupTarget {
   /** Stores the file `archiveUri` under `name`. The caller removes `archiveUri`. */
   put(archiveUri: string, name: string, options?: ProgressOptions): Promise<void>;

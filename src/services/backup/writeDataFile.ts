@@ -1,12 +1,10 @@
-import chunk from "lodash/chunk";
-
 import {
-  listAllAttachments,
+  listAttachmentRecords,
   listEntryRecords,
   listEventTagRecords,
   listLetterRecords,
 } from "@/database/backupRecordRepository";
-import { readBackupState, type BackupState } from "@/database/backupStateRepository";
+import type { BackupState } from "@/database/backupStateRepository";
 import { readSettings } from "@/database/preferenceRepository";
 import type { Attachment } from "@/domain/attachment";
 import {
@@ -19,16 +17,14 @@ import {
 import type { Instant } from "@/domain/dates";
 import { AppError } from "@/domain/errors";
 import type { FileWriter } from "@/platform/fileSystem/types";
-import type { SqlExecutor } from "@/platform/sqlite/types";
 
+import type { JournalSnapshot } from "./journalSnapshot";
 import { getCurrentTime, type ServiceContext } from "../context";
 import { createCheckpoint } from "../zip/checkpoint";
 import type { FileEntry } from "../zip/writeZip";
 
-const ATTACHMENT_BATCH_SIZE = 500;
-
 /** The state of the journal that data.json holds. */
-export interface JournalSnapshot extends BackupState {
+interface DataFileSummary extends BackupState {
   exportedAt: Instant;
   dataFileBytes: number;
   mediaEntries: FileEntry[];
@@ -86,62 +82,59 @@ async function writeTable(
   await json.endArray();
 }
 
-async function writeRecords(json: JsonWriter, sql: SqlExecutor): Promise<void> {
-  const settings = backupSettingsSchema.parse(await readSettings(sql));
+async function writeRecords(json: JsonWriter, { read }: JournalSnapshot): Promise<void> {
+  const settings = backupSettingsSchema.parse(await read(readSettings));
   await json.write(`,\n"settings":${JSON.stringify(settings)}`);
-  await writeTable(json, "letters", (afterId) => listLetterRecords(sql, afterId));
-  await writeTable(json, "entries", (afterId) => listEntryRecords(sql, afterId));
-  await writeTable(json, "eventTags", (afterId) => listEventTagRecords(sql, afterId));
+  await writeTable(json, "letters", (afterId) => read((sql) => listLetterRecords(sql, afterId)));
+  await writeTable(json, "entries", (afterId) => read((sql) => listEntryRecords(sql, afterId)));
+  await writeTable(json, "eventTags", (afterId) =>
+    read((sql) => listEventTagRecords(sql, afterId)),
+  );
 }
 
 /** Writes the attachment records, and returns a zip entry for each file that exists. */
 async function writeAttachments(
   { fileSystem }: ServiceContext,
   json: JsonWriter,
-  attachments: Attachment[],
+  { read }: JournalSnapshot,
   passCheckpoint: () => Promise<void>,
-): Promise<FileEntry[]> {
+) {
   const mediaEntries: FileEntry[] = [];
-  await json.startArray("attachments");
-  for (const batch of chunk(attachments, ATTACHMENT_BATCH_SIZE)) {
+  let missingMediaCount = 0;
+  await writeTable(json, "attachments", async (afterId) => {
     const records: Attachment[] = [];
-    for (const attachment of batch) {
+    for (const attachment of await read((sql) => listAttachmentRecords(sql, afterId))) {
       await passCheckpoint();
       const path = getMediaPath(attachment);
       const fileUri = fileSystem.getDocumentUri(attachment.localUri);
       // A restore compares the sizes, so the record takes the size of the file as it is now.
       const sizeBytes = await fileSystem.getFileSize(fileUri);
-      if (sizeBytes !== null) mediaEntries.push({ path, fileUri, sizeBytes });
+      if (sizeBytes === null) missingMediaCount += 1;
+      else mediaEntries.push({ path, fileUri, sizeBytes });
       records.push({ ...attachment, localUri: path, sizeBytes: sizeBytes ?? attachment.sizeBytes });
     }
-    await json.appendItems(records);
-  }
-  await json.endArray();
-  return mediaEntries;
+    return records;
+  });
+  return { mediaEntries, missingMediaCount };
 }
 
-/** Writes data.json page by page, one record per line. All rows come from one database task. */
+/** Writes data.json page by page, one record per line. */
 export async function writeDataFile(
   context: ServiceContext,
+  snapshot: JournalSnapshot,
   destinationUri: string,
   signal: AbortSignal | undefined,
-): Promise<JournalSnapshot> {
+): Promise<DataFileSummary> {
   const exportedAt = getCurrentTime(context).now;
   const passCheckpoint = createCheckpoint(signal);
   const writer = await context.fileSystem.openWriter(destinationUri);
   try {
     const json = createJsonWriter(writer, passCheckpoint);
     await json.write(`{\n"schemaVersion":${SCHEMA_VERSION},\n"exportedAt":"${exportedAt}"`);
-    const { state, attachments } = await context.database.read(async (sql) => {
-      await writeRecords(json, sql);
-      return { state: await readBackupState(sql), attachments: await listAllAttachments(sql) };
-    });
-    const mediaEntries = await writeAttachments(context, json, attachments, passCheckpoint);
+    await writeRecords(json, snapshot);
+    const media = await writeAttachments(context, json, snapshot, passCheckpoint);
     await json.write("\n}\n");
-
-    const missingMediaCount = attachments.length - mediaEntries.length;
-    const dataFileBytes = json.getByteCount();
-    return { ...state, exportedAt, dataFileBytes, mediaEntries, missingMediaCount };
+    return { ...snapshot.state, ...media, exportedAt, dataFileBytes: json.getByteCount() };
   } finally {
     await writer.close();
   }

@@ -22,7 +22,7 @@ export function isAutomaticBackupSuspended(context: ServiceContext, kind: Target
   return suspensionDates.get(context)?.[kind] === getCurrentTime(context).today;
 }
 
-/** Runs `task`. A failure other than a cancellation is stored as the target's status. */
+/** Runs `task`. A failure is stored as the target's status, unless the user's action caused it. */
 export async function recordFailureOf<Result>(
   context: ServiceContext,
   kind: TargetKind,
@@ -32,7 +32,7 @@ export async function recordFailureOf<Result>(
     return await task();
   } catch (error) {
     const lastError = getErrorCode(error);
-    if (lastError === "CANCELLED") throw error;
+    if (lastError === "CANCELLED" || lastError === "JOURNAL_CHANGED") throw error;
     suspendAutomaticBackup(context, kind);
     // On a full disk this write fails too, and the caller needs the first error.
     await updateTargetState(context, kind, {
