@@ -16,9 +16,9 @@ function buildFile(day: number, journalId = "abc123", listedBytes = 30) {
 const buildParts = (suffixes: string[]) =>
   suffixes.map((suffix) => ({ name: `${NAME}.${suffix}`, sizeBytes: 10 }));
 
-function getExpiredNames(files: ReturnType<typeof buildFile>[]): string[] {
+function getExpiredNames(files: ReturnType<typeof buildFile>[], isUploadConfirmed = true) {
   const versions = groupIntoVersions(files);
-  return selectExpiredVersions(versions, "abc123").map(({ name }) => name);
+  return selectExpiredVersions(versions, "abc123", { isUploadConfirmed }).map(({ name }) => name);
 }
 
 test("reads a version's details from its name", () => {
@@ -68,6 +68,19 @@ test("keeps 4 earlier versions beside the new one", () => {
   const files = [11, 12, 13, 14, 15, 16].map((day) => buildFile(day));
 
   expect(getExpiredNames(files)).toEqual([buildFile(12).name, buildFile(11).name]);
+});
+
+test("keeps the first version of each year when uploads are not confirmed", () => {
+  const files2027 = [11, 12, 13, 14, 15, 16].map((day) => buildFile(day));
+  const files2026 = [11, 12].map((day) => ({
+    name: buildFile(day).name.replace("2027", "2026"),
+    sizeBytes: 30,
+  }));
+
+  expect(getExpiredNames([...files2026, ...files2027], false)).toEqual([
+    "dear-later_20270112T120000Z_abc123_30.zip",
+    "dear-later_20260112T120000Z_abc123_30.zip",
+  ]);
 });
 
 test("never expires a version of another journal", () => {

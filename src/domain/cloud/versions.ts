@@ -1,6 +1,7 @@
 import groupBy from "lodash/groupBy";
 import orderBy from "lodash/orderBy";
 import sumBy from "lodash/sumBy";
+import uniqBy from "lodash/uniqBy";
 
 import type { Instant } from "../dates";
 
@@ -97,18 +98,28 @@ export function selectAbandonedUploads(versions: StoredVersion[], journalId: str
   });
 }
 
+function selectFirstOfEachYear(versions: StoredVersion[]): StoredVersion[] {
+  return uniqBy(orderBy(versions, "createdAt"), ({ createdAt }) => createdAt.slice(0, 4));
+}
+
 /**
  * Returns the versions of `journalId` that are incomplete or past the retained count after one more
  * upload. `earlierVersions` is the listing from before that upload, so the new version stays even
  * when a clock that went back makes it the oldest.
+ *
+ * A cloud drive lists a file before it has left the phone, and with a full account it never does.
+ * Without `isUploadConfirmed`, the first version of each year therefore stays as well.
  */
 export function selectExpiredVersions(
   earlierVersions: StoredVersion[],
   journalId: string,
+  { isUploadConfirmed }: { isUploadConfirmed: boolean },
 ): StoredVersion[] {
   const ownVersions = earlierVersions.filter((version) => version.journalId === journalId);
-  const retainedVersions = ownVersions
-    .filter(({ isComplete }) => isComplete)
-    .slice(0, RETAINED_VERSION_COUNT - 1);
+  const completeVersions = ownVersions.filter(({ isComplete }) => isComplete);
+  const retainedVersions = [
+    ...completeVersions.slice(0, RETAINED_VERSION_COUNT - 1),
+    ...(isUploadConfirmed ? [] : selectFirstOfEachYear(completeVersions)),
+  ];
   return ownVersions.filter((version) => !retainedVersions.includes(version));
 }

@@ -94,7 +94,8 @@ describe("schedule", () => {
       context.clock.advanceDays(1);
       await changeAndRun(context);
     }
-    expect(listDriveFiles(context)).toHaveLength(10);
+    // The new journal adds its newest 5 versions and its first of the year.
+    expect(listDriveFiles(context)).toHaveLength(earlierFiles.length + 6);
     expect(listDriveFiles(context)).toEqual(expect.arrayContaining(earlierFiles));
   });
 });

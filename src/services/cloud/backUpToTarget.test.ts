@@ -1,5 +1,6 @@
 import { readBackupState } from "@/database/backupStateRepository";
 import { SECRET_KEYS } from "@/domain/backup/secretKeys";
+import type { TargetKind } from "@/domain/cloud/targetState";
 import { AppError } from "@/domain/errors";
 
 import { connectCloudDrive } from "./connectTarget";
@@ -16,15 +17,15 @@ import {
 import { launchServices, type TestContext } from "../../../test/support/testDevice";
 import { writeFileBytes } from "../storage/fileContents";
 
-async function backUpOnDays(context: TestContext, days: number[]): Promise<void> {
+async function backUpOnDays(context: TestContext, kind: TargetKind, days: number[]): Promise<void> {
   for (const day of days) {
     context.clock.setTime(`2027-01-${day}T12:00:00`);
-    await backUpNow(context, "icloud");
+    await backUpNow(context, kind);
   }
 }
 
-async function listVersionDays(context: TestContext): Promise<number[]> {
-  const versions = await (await openTarget(context, "icloud")).list();
+async function listVersionDays(context: TestContext, kind: TargetKind): Promise<number[]> {
+  const versions = await (await openTarget(context, kind)).list();
   return versions.map(({ createdAt }) => new Date(createdAt).getUTCDate());
 }
 
@@ -90,23 +91,46 @@ describe("encryption", () => {
     expect(listDriveFiles(context)).toEqual([]);
     expect(await fileSystem.listDirectory(fileSystem.getCacheUri("temporary"))).toEqual([]);
   });
+
+  test("uploads nothing when encryption reports success for a short entry", async () => {
+    const context = await launchWithTarget("icloud", RECOVERY_KEY);
+    const { encrypt } = context.archives;
+    jest.spyOn(context.archives, "encrypt").mockImplementation(async (sourceUri, ...rest) => {
+      await writeFileBytes(context.fileSystem, sourceUri, new Uint8Array(3));
+      return encrypt(sourceUri, ...rest);
+    });
+
+    await expect(backUpNow(context, "icloud")).rejects.toMatchObject({
+      code: "BACKUP_ENCRYPTION_FAILED",
+    });
+
+    expect(listDriveFiles(context)).toEqual([]);
+  });
 });
 
 describe("retention", () => {
   test("keeps the newest 5 versions", async () => {
-    const context = await launchWithTarget("icloud");
+    const context = await launchWithTarget("webdav");
 
-    await backUpOnDays(context, [11, 12, 13, 14, 15, 16, 17]);
+    await backUpOnDays(context, "webdav", [11, 12, 13, 14, 15, 16, 17]);
 
-    expect(await listVersionDays(context)).toEqual([17, 16, 15, 14, 13]);
+    expect(await listVersionDays(context, "webdav")).toEqual([17, 16, 15, 14, 13]);
   });
 
   test("keeps the uploaded version when the clock has gone back", async () => {
+    const context = await launchWithTarget("webdav");
+
+    await backUpOnDays(context, "webdav", [21, 22, 23, 24, 25, 10]);
+
+    expect(await listVersionDays(context, "webdav")).toEqual([25, 24, 23, 22, 10]);
+  });
+
+  test("also keeps the year's first version on a cloud drive", async () => {
     const context = await launchWithTarget("icloud");
 
-    await backUpOnDays(context, [21, 22, 23, 24, 25, 10]);
+    await backUpOnDays(context, "icloud", [11, 12, 13, 14, 15, 16, 17]);
 
-    expect(await listVersionDays(context)).toEqual([25, 24, 23, 22, 10]);
+    expect(await listVersionDays(context, "icloud")).toEqual([17, 16, 15, 14, 13, 11]);
   });
 
   test("removes no unknown file and no file of another journal", async () => {
@@ -115,19 +139,21 @@ describe("retention", () => {
     const otherNames = ["dear-later.zip", otherName, `${buildVersionName()}.tmp`];
     otherNames.forEach((name) => context.cloudDrive.directory.files.set(name, new Uint8Array(3)));
 
-    await backUpOnDays(context, [11, 12, 13, 14, 15, 16]);
+    await backUpOnDays(context, "icloud", [11, 12, 13, 14, 15, 16]);
 
     expect(listDriveFiles(context)).toEqual(expect.arrayContaining(otherNames));
   });
 
   test("removes nothing when the upload fails", async () => {
     const context = await launchWithTarget("icloud");
-    await backUpOnDays(context, [11, 12, 13, 14, 15]);
+    await backUpOnDays(context, "icloud", [11, 12, 13, 14, 15]);
     context.cloudDrive.directory.failures.set("upload", new AppError("ICLOUD_FAILED", "ENOSPC"));
 
-    await expect(backUpOnDays(context, [16])).rejects.toMatchObject({ code: "ICLOUD_FAILED" });
+    await expect(backUpOnDays(context, "icloud", [16])).rejects.toMatchObject({
+      code: "ICLOUD_FAILED",
+    });
 
-    expect(await listVersionDays(context)).toEqual([15, 14, 13, 12, 11]);
+    expect(await listVersionDays(context, "icloud")).toEqual([15, 14, 13, 12, 11]);
   });
 
   test("succeeds, and logs the error, when an old version cannot be removed", async () => {
@@ -136,7 +162,7 @@ describe("retention", () => {
     const logError = jest.spyOn(console, "error").mockImplementation(() => {});
     context.cloudDrive.directory.failures.set("remove", error);
 
-    await backUpOnDays(context, [11, 12, 13, 14, 15, 16]);
+    await backUpOnDays(context, "icloud", [11, 12, 13, 14, 15, 16, 17]);
 
     expect(await getTargetState(context, "icloud")).toMatchObject({ lastStatus: "ok" });
     expect(logError).toHaveBeenCalledWith(error);
@@ -158,10 +184,23 @@ describe("retention", () => {
   });
 });
 
+test("stores no failure when the journal changes during every attempt", async () => {
+  const context = await launchWithTarget("icloud");
+  const { openWriter } = context.fileSystem;
+  jest.spyOn(context.fileSystem, "openWriter").mockImplementation(async (uri) => {
+    await createSealedLetter(context);
+    return openWriter(uri);
+  });
+
+  await expect(backUpNow(context, "icloud")).rejects.toMatchObject({ code: "JOURNAL_CHANGED" });
+
+  expect(await getTargetState(context, "icloud")).toMatchObject({ lastStatus: "never" });
+});
+
 test("gives two backups in the same second different names", async () => {
   const context = await launchWithTarget("icloud");
 
-  await backUpOnDays(context, [11, 11]);
+  await backUpOnDays(context, "icloud", [11, 11]);
 
   expect(listDriveFiles(context)).toHaveLength(2);
 });

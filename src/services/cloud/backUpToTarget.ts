@@ -27,6 +27,21 @@ export function formatRevision({ journalId, changeCount }: BackupState): string 
   return `${journalId}:${changeCount}`;
 }
 
+/** On iOS, the zip library ignores read and write errors, and reports success for a short file. */
+async function assertEncryptedEntry(
+  { archives }: ServiceContext,
+  archiveUri: string,
+  expectedBytes: number,
+): Promise<void> {
+  function throwFailure(cause?: unknown): never {
+    const message = `archiveUri ${archiveUri} has no encrypted entry of sizeBytes ${expectedBytes}`;
+    throw new AppError("BACKUP_ENCRYPTION_FAILED", message, { cause });
+  }
+
+  const [entry] = await archives.list(archiveUri).catch(throwFailure);
+  if (!entry?.isEncrypted || entry.sizeBytes !== expectedBytes) throwFailure();
+}
+
 async function createArchive(
   context: ServiceContext,
   operation: Operation,
@@ -40,6 +55,7 @@ async function createArchive(
   const uri = operation.directory.getFileUri("encrypted.zip");
   await assertFreeSpace(context, archive.sizeBytes);
   await archives.encrypt(plainUri, uri, recoveryKey, operation.startStep("encrypting"));
+  await assertEncryptedEntry(context, uri, archive.sizeBytes);
   await fileSystem.remove(plainUri);
   return { ...archive, uri, sizeBytes: (await fileSystem.getFileSize(uri)) ?? 0 };
 }
@@ -88,7 +104,10 @@ async function uploadJournal(
     missingMediaCount: archive.missingMediaCount,
     isWaitingForWifi: false,
   });
-  await removeVersions(target, selectExpiredVersions(versions, journalId), options);
+  const expiredVersions = selectExpiredVersions(versions, journalId, {
+    isUploadConfirmed: kind === "webdav",
+  });
+  await removeVersions(target, expiredVersions, options);
 }
 
 /** Uploads the journal as a new version, applies retention and stores the target's status. */

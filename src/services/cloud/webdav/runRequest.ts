@@ -19,7 +19,7 @@ export async function runRequest<Result>(
   const controller = new AbortController();
   const abortRequest = () => controller.abort();
   // A native request that is aborted at the wrong moment may never settle.
-  const abortion = new Promise<never>((_resolve, reject) => {
+  const abortPromise = new Promise<never>((_resolve, reject) => {
     controller.signal.addEventListener("abort", reject);
   });
   let timer = setTimeout(abortRequest, timeoutMs);
@@ -31,7 +31,7 @@ export async function runRequest<Result>(
 
   signal?.addEventListener("abort", abortRequest);
   try {
-    return await Promise.race([request(controller.signal, resetTimeout), abortion]);
+    return await Promise.race([request(controller.signal, resetTimeout), abortPromise]);
   } catch (error) {
     throwIfCancelled(signal);
     if (controller.signal.aborted) {
