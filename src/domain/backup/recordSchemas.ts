@@ -13,11 +13,19 @@ import { sanitizeHtml } from "../richText";
 /** An id becomes part of a file name or a route. */
 const idSchema = z.string().regex(/^[\w-]{1,128}$/);
 
+const STORED_INSTANT_LENGTH = "YYYY-MM-DDTHH:mm:ss.sssZ".length;
+
+/** Nearly every value already has the stored form, and a large backup holds 100,000 of them. */
+function toStoredInstant(value: string): string {
+  const isStoredForm = value.length === STORED_INSTANT_LENGTH && value.endsWith("Z");
+  return isStoredForm ? value : new Date(value).toISOString();
+}
+
 /** Accepts any UTC offset, and converts to the stored form, in which string order is time order. */
 export const instantSchema = z.iso
   .datetime({ offset: true })
-  .transform((value) => new Date(value).toISOString())
-  .pipe(z.string().length("YYYY-MM-DDTHH:mm:ss.sssZ".length));
+  .transform(toStoredInstant)
+  .pipe(z.string().length(STORED_INSTANT_LENGTH));
 
 function defaultToNull<Value>(schema: z.ZodType<Value>) {
   return schema.nullable().default(null);
