@@ -1,3 +1,4 @@
+import max from "lodash/max";
 import { z } from "zod";
 
 import { toLocalDate, type Instant } from "../dates";
@@ -39,6 +40,17 @@ export type TargetState = z.infer<typeof targetStateSchema>;
 
 export function createTargetState(kind: TargetKind): TargetState {
   return targetStateSchema.parse({ kind });
+}
+
+export function hasBackupFailed({ isEnabled, lastStatus }: TargetState): boolean {
+  return isEnabled && lastStatus === "failed";
+}
+
+/** Returns the time of the newest backup on an enabled target, or null. */
+export function getNewestBackupTime(states: TargetState[]): Instant | null {
+  return (
+    max(states.map(({ isEnabled, lastBackupAt }) => (isEnabled ? lastBackupAt : null))) ?? null
+  );
 }
 
 /** Applies the daily rule to a journal that is not empty. `revision` identifies its content. */

@@ -1,5 +1,5 @@
 export const CLOUD_ERROR_MESSAGES = {
-  WEBDAV_URL_INVALID: "Enter the server's address, such as https://cloud.example.com/dav.",
+  WEBDAV_URL_INVALID: "Enter the WebDAV address that your service gives you.",
   WEBDAV_URL_HAS_LOGIN: "Leave the username and password out of the address. Enter them below.",
   WEBDAV_URL_INSECURE:
     "Use an address that starts with https://. Plain http:// is only for a server at home.",

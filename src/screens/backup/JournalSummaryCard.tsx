@@ -5,9 +5,14 @@ import { Card } from "@/components/Card";
 import { Divider } from "@/components/Divider";
 import { Envelope } from "@/components/Envelope";
 import type { JournalSize } from "@/database/backupRecordRepository";
+import type { Instant } from "@/domain/dates";
 import { formatByteSize } from "@/domain/text";
+import { useTimeFormatter } from "@/hooks/useTimeFormatter";
+import { useToday } from "@/state/today";
 import { SPACING } from "@/theme/tokens";
 import { useIsLargeText } from "@/theme/useIsLargeText";
+
+import { formatBackupTime } from "./cloud/targetLabels";
 
 function getStatistics({ letterCount, entryCount, mediaBytes }: JournalSize) {
   const formatNumber = (count: number) => count.toLocaleString("en-US");
@@ -18,25 +23,42 @@ function getStatistics({ letterCount, entryCount, mediaBytes }: JournalSize) {
   ];
 }
 
+function getIntroduction(isEmpty: boolean, backupTime: string | null) {
+  if (isEmpty) {
+    return {
+      title: "Moving from another phone?",
+      message: "Restore a backup to bring your letters and check-ins here.",
+    };
+  }
+  if (backupTime === null) {
+    return {
+      title: "Letters outlast phones",
+      message: "Keep a copy of your journal in a second place.",
+    };
+  }
+  return { title: "Backups are on", message: `Newest backup: ${backupTime}.` };
+}
+
 interface JournalSummaryCardProps {
   size: JournalSize;
   isEmpty: boolean;
+  lastBackupAt: Instant | null;
 }
 
-export function JournalSummaryCard({ size, isEmpty }: JournalSummaryCardProps) {
+export function JournalSummaryCard({ size, isEmpty, lastBackupAt }: JournalSummaryCardProps) {
   const isLargeText = useIsLargeText();
+  const today = useToday();
+  const formatTime = useTimeFormatter();
+  const backupTime = lastBackupAt && formatBackupTime(lastBackupAt, today, formatTime);
+  const { title, message } = getIntroduction(isEmpty, backupTime);
 
   return (
     <Card style={styles.card}>
       <View style={styles.introduction}>
         <View style={styles.text}>
-          <AppText variant="heading">
-            {isEmpty ? "Moving from another phone?" : "Letters outlast phones"}
-          </AppText>
+          <AppText variant="heading">{title}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {isEmpty
-              ? "Restore a backup to bring your letters and check-ins here."
-              : "Keep a copy of your journal in a second place."}
+            {message}
           </AppText>
         </View>
         {!isLargeText && <Envelope kind="event" state="sealed" width={84} />}

@@ -18,6 +18,7 @@ export function RecoveryKeyText({ recoveryKey }: { recoveryKey: string }) {
 }
 
 const styles = StyleSheet.create({
-  box: { padding: SPACING.lg, borderRadius: RADII.field },
-  key: { letterSpacing: 1.5, lineHeight: 26, fontVariant: ["tabular-nums"] },
+  box: { alignItems: "center", padding: SPACING.lg, borderRadius: RADII.field },
+  // The width gives lines of four and three groups.
+  key: { maxWidth: 260, letterSpacing: 1.5, lineHeight: 26, fontVariant: ["tabular-nums"] },
 });

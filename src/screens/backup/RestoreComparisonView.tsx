@@ -8,6 +8,7 @@ import type { JournalCounts } from "@/domain/backup/format";
 import { formatCount } from "@/domain/text";
 import type { RestoreComparison } from "@/services/backup/prepareRestore";
 import { RADII, SPACING } from "@/theme/tokens";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 const ROWS: { label: string; key: keyof JournalCounts }[] = [
   { label: "Letters", key: "letterCount" },
@@ -15,49 +16,68 @@ const ROWS: { label: string; key: keyof JournalCounts }[] = [
   { label: "Attachments", key: "attachmentCount" },
 ];
 
-/** The table must keep three columns in a dialog on the narrowest phone. */
-const CELL_PROPS = { maxFontSizeMultiplier: 1.3 };
+/** Three columns fit a dialog on the narrowest phone up to this scale. */
+const CELL_PROPS = { maxFontSizeMultiplier: 1.15 };
 
-export function RestoreComparisonView({ comparison }: { comparison: RestoreComparison }) {
-  const { backupCounts, currentCounts, missingMediaCount } = comparison;
+interface ComparisonProps {
+  comparison: RestoreComparison;
+}
+
+function formatRow(
+  { currentCounts, backupCounts }: RestoreComparison,
+  { label, key }: (typeof ROWS)[number],
+): string {
+  return `${label}: ${currentCounts[key]} now, ${backupCounts[key]} in the backup`;
+}
+
+function ComparisonTable({ comparison }: ComparisonProps) {
+  return (
+    <>
+      <View aria-hidden style={styles.row}>
+        <View style={styles.label} />
+        {["Now", "Backup"].map((heading) => (
+          <AppText
+            key={heading}
+            {...CELL_PROPS}
+            variant="captionStrong"
+            color="textOnControl"
+            style={styles.count}
+          >
+            {heading}
+          </AppText>
+        ))}
+      </View>
+      <Divider />
+      {ROWS.map((row) => (
+        <View key={row.key} accessible aria-label={formatRow(comparison, row)} style={styles.row}>
+          <AppText {...CELL_PROPS} style={styles.label}>
+            {row.label}
+          </AppText>
+          <AppText {...CELL_PROPS} color="textOnControl" style={styles.count}>
+            {comparison.currentCounts[row.key].toLocaleString("en-US")}
+          </AppText>
+          <AppText {...CELL_PROPS} variant="bodyStrong" style={styles.count}>
+            {comparison.backupCounts[row.key].toLocaleString("en-US")}
+          </AppText>
+        </View>
+      ))}
+    </>
+  );
+}
+
+export function RestoreComparisonView({ comparison }: ComparisonProps) {
+  const { missingMediaCount } = comparison;
   const { backgroundColor } = useControlColors();
+  const isLargeText = useIsLargeText();
 
   return (
     <>
       <View style={[styles.table, { backgroundColor }]}>
-        <View aria-hidden style={styles.row}>
-          <View style={styles.label} />
-          {["Now", "Backup"].map((heading) => (
-            <AppText
-              key={heading}
-              {...CELL_PROPS}
-              variant="captionStrong"
-              color="textOnControl"
-              style={styles.count}
-            >
-              {heading}
-            </AppText>
-          ))}
-        </View>
-        <Divider />
-        {ROWS.map(({ label, key }) => (
-          <View
-            key={key}
-            accessible
-            aria-label={`${label}: ${currentCounts[key]} now, ${backupCounts[key]} in the backup`}
-            style={styles.row}
-          >
-            <AppText {...CELL_PROPS} style={styles.label}>
-              {label}
-            </AppText>
-            <AppText {...CELL_PROPS} color="textOnControl" style={styles.count}>
-              {currentCounts[key].toLocaleString("en-US")}
-            </AppText>
-            <AppText {...CELL_PROPS} variant="bodyStrong" style={styles.count}>
-              {backupCounts[key].toLocaleString("en-US")}
-            </AppText>
-          </View>
-        ))}
+        {isLargeText ? (
+          ROWS.map((row) => <AppText key={row.key}>{formatRow(comparison, row)}</AppText>)
+        ) : (
+          <ComparisonTable comparison={comparison} />
+        )}
       </View>
       {missingMediaCount > 0 && (
         <Notice

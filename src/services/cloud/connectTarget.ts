@@ -69,7 +69,12 @@ export async function connectCloudDrive(context: ServiceContext): Promise<Connec
 
 export function disconnectCloudDrive(context: ServiceContext): Promise<void> {
   return runExclusiveOperation(context, () =>
-    updateTargetState(context, "icloud", { isEnabled: false, isWaitingForWifi: false }),
+    updateTargetState(context, "icloud", {
+      isEnabled: false,
+      isWaitingForWifi: false,
+      lastStatus: "never",
+      lastError: null,
+    }),
   );
 }
 

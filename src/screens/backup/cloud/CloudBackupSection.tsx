@@ -3,12 +3,9 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
-import { Notice } from "@/components/Notice";
 import { SectionLabel } from "@/components/SectionLabel";
+import type { TargetKind, TargetState } from "@/domain/cloud/targetState";
 import { RETAINED_VERSION_COUNT } from "@/domain/cloud/versions";
-import { getErrorMessage } from "@/domain/errors";
-import { useQuery } from "@/hooks/useQuery";
-import { getTargetStates } from "@/services/cloud/targets";
 import { useBackupProgress } from "@/state/backupProgress";
 import { SPACING } from "@/theme/tokens";
 
@@ -17,8 +14,12 @@ import { useTargetFlow } from "./useTargetFlow";
 import { WebDavCard } from "./WebDavCard";
 import { OperationProgressView } from "../OperationProgressView";
 
-export function CloudBackupSection() {
-  const { data: states, error, retry } = useQuery(getTargetStates);
+interface CloudBackupSectionProps {
+  /** Undefined after a failed query. */
+  states: Record<TargetKind, TargetState> | undefined;
+}
+
+export function CloudBackupSection({ states }: CloudBackupSectionProps) {
   const progress = useBackupProgress((state) => state.progress);
   // The flows are here, not in the cards, so that a failed query does not end a running restore.
   const driveFlow = useTargetFlow("icloud");
@@ -27,13 +28,6 @@ export function CloudBackupSection() {
   return (
     <>
       <SectionLabel>Daily backup</SectionLabel>
-      {error && (
-        <Notice
-          tone="error"
-          message={getErrorMessage(error)}
-          action={{ label: "Try again", onPress: retry }}
-        />
-      )}
       {progress && (
         <Card style={styles.progress}>
           <OperationProgressView progress={progress} />
@@ -42,10 +36,12 @@ export function CloudBackupSection() {
           )}
         </Card>
       )}
-      {states && <CloudDriveCard state={states.icloud} flow={driveFlow} />}
-      {states && <WebDavCard state={states.webdav} flow={webDavFlow} />}
+      {states && <CloudDriveCard state={states.icloud} flow={driveFlow} isPrimary />}
+      {states && (
+        <WebDavCard state={states.webdav} flow={webDavFlow} isPrimary={!states.icloud.isEnabled} />
+      )}
       <AppText variant="caption" color="textSecondary" style={styles.footnote}>
-        {`Runs once a day while Dear Later is open, if anything has changed. Your newest ${RETAINED_VERSION_COUNT} backups are kept, in your own storage only.`}
+        {`Runs once a day while Dear Later is open. Your newest ${RETAINED_VERSION_COUNT} backups are kept, and a cloud drive also keeps one a year.`}
       </AppText>
       {driveFlow.dialogs}
       {webDavFlow.dialogs}

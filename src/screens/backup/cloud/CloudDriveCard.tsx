@@ -5,7 +5,7 @@ import { connectCloudDrive, disconnectCloudDrive } from "@/services/cloud/connec
 
 import { TargetCard, type TargetProps } from "./TargetCard";
 
-export function CloudDriveCard({ state, flow }: TargetProps) {
+export function CloudDriveCard({ state, flow, isPrimary }: TargetProps) {
   const context = useServiceContext();
 
   const toggle = useAction(async (isEnabled: boolean) => {
@@ -18,11 +18,12 @@ export function CloudDriveCard({ state, flow }: TargetProps) {
     <TargetCard
       state={state}
       flow={flow}
-      renderHeader={(status) => (
+      isPrimary={isPrimary}
+      renderHeader={(statusProps) => (
         <SettingsRow
           icon="cloud-outline"
           title="Cloud drive"
-          status={status}
+          {...statusProps}
           isBusy={toggle.isRunning}
           toggle={{ value: state.isEnabled, onChange: toggle.run }}
         />

@@ -15,6 +15,7 @@ import { useAction } from "@/hooks/useAction";
 import { useServiceContext } from "@/hooks/useServiceContext";
 import { chooseEncryption, shareRecoveryKey } from "@/services/cloud/encryption";
 import { SPACING } from "@/theme/tokens";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 import type { TargetLabels } from "./targetLabels";
 import { RecoveryKeyText } from "../RecoveryKeyText";
@@ -36,6 +37,7 @@ export function EncryptionSheet({ state, labels, storedKey, onResult }: Encrypti
   const context = useServiceContext();
   const confirm = useConfirm();
   const showToast = useToast();
+  const isLargeText = useIsLargeText();
   const isEncrypted = state.encryption === "encrypted";
   const [recoveryKey] = useState(() => storedKey ?? generateRecoveryKey(context.getRandomBytes));
   const [step, setStep] = useState<Step>(isEncrypted && storedKey ? "view" : "choose");
@@ -67,11 +69,11 @@ export function EncryptionSheet({ state, labels, storedKey, onResult }: Encrypti
 
   const keyDetails = (
     <>
+      <RecoveryKeyText recoveryKey={recoveryKey} />
       <AppText color="textSecondary">
         You’ll need it to restore on a new phone. Write it down or put it in a password manager:
         nobody, not even us, can recover it for you.
       </AppText>
-      <RecoveryKeyText recoveryKey={recoveryKey} />
     </>
   );
   const shareButton = (
@@ -83,9 +85,11 @@ export function EncryptionSheet({ state, labels, storedKey, onResult }: Encrypti
       title: "Keep your backups private",
       content: (
         <>
-          <View style={styles.illustration}>
-            <Envelope kind="date" state="sealed" width={132} />
-          </View>
+          {!isLargeText && (
+            <View style={styles.illustration}>
+              <Envelope kind="date" state="sealed" width={132} />
+            </View>
+          )}
           <AppText color="textSecondary">
             {`Backups are locked on this phone before they go to ${labels.destination}. Only your recovery key opens them.`}
           </AppText>

@@ -7,11 +7,10 @@ import { Notice } from "@/components/Notice";
 import { RowGroup } from "@/components/RowGroup";
 import { SettingsRow } from "@/components/SettingsRow";
 import { MAX_CELLULAR_BACKUP_BYTES, type TargetState } from "@/domain/cloud/targetState";
-import { ERROR_MESSAGES } from "@/domain/errors";
 import { formatByteSize, formatCount } from "@/domain/text";
 import { useTimeFormatter } from "@/hooks/useTimeFormatter";
 import { useToday } from "@/state/today";
-import { SPACING } from "@/theme/tokens";
+import { SPACING, type ColorToken } from "@/theme/tokens";
 
 import { formatTargetStatus } from "./targetLabels";
 import type { TargetFlow } from "./useTargetFlow";
@@ -29,21 +28,23 @@ const ENCRYPTION_ROWS = {
 export interface TargetProps {
   state: TargetState;
   flow: TargetFlow;
+  /** Whether this card holds the screen's one primary button. */
+  isPrimary: boolean;
 }
 
 interface TargetCardProps extends TargetProps {
-  renderHeader(status: string): ReactNode;
+  renderHeader(statusProps: { status: string; statusColor: ColorToken | undefined }): ReactNode;
   /** Shown below the header while the target is enabled. */
   extraRow?: ReactNode;
 }
 
-export function TargetCard({ state, flow, renderHeader, extraRow }: TargetCardProps) {
+export function TargetCard({ state, flow, isPrimary, renderHeader, extraRow }: TargetCardProps) {
   const { labels } = flow;
   const status = formatTargetStatus(state, labels, useToday(), useTimeFormatter());
 
   return (
     <RowGroup>
-      {renderHeader(status)}
+      {renderHeader({ status, statusColor: state.lastStatus === "failed" ? "danger" : undefined })}
       {state.isEnabled && extraRow}
       {state.isEnabled && (
         <SettingsRow
@@ -65,6 +66,7 @@ export function TargetCard({ state, flow, renderHeader, extraRow }: TargetCardPr
             <Button
               label="Back up now"
               accessibilityLabel={`Back up now to ${labels.destination}`}
+              variant={isPrimary ? "primary" : "secondary"}
               onPress={flow.backUpNow}
             />
           </FooterActions>
@@ -77,13 +79,6 @@ export function TargetCard({ state, flow, renderHeader, extraRow }: TargetCardPr
 function TargetNotices({ state }: { state: TargetState }) {
   return (
     <>
-      {state.lastStatus === "failed" && (
-        <Notice
-          tone="error"
-          title="The last attempt failed"
-          message={ERROR_MESSAGES[state.lastError ?? "UNEXPECTED"]}
-        />
-      )}
       {state.isWaitingForWifi && (
         <Notice
           title="Waiting for Wi-Fi"

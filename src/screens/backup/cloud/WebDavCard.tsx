@@ -5,7 +5,7 @@ import { SettingsRow } from "@/components/SettingsRow";
 import { TargetCard, type TargetProps } from "./TargetCard";
 import { WebDavSheet } from "./WebDavSheet";
 
-export function WebDavCard({ state, flow }: TargetProps) {
+export function WebDavCard({ state, flow, isPrimary }: TargetProps) {
   const [isFormVisible, setIsFormVisible] = useState(false);
 
   return (
@@ -13,12 +13,12 @@ export function WebDavCard({ state, flow }: TargetProps) {
       <TargetCard
         state={state}
         flow={flow}
-        renderHeader={(status) => (
+        isPrimary={isPrimary}
+        renderHeader={(statusProps) => (
           <SettingsRow
             icon="server-outline"
             title="WebDAV server"
-            status={status}
-            statusColor={!state.isEnabled && state.lastStatus === "failed" ? "danger" : undefined}
+            {...statusProps}
             onPress={() => setIsFormVisible(true)}
           />
         )}

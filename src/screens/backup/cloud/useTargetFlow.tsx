@@ -99,7 +99,7 @@ export function useTargetFlow(kind: TargetKind): TargetFlow {
     if (!(await ensureEncryptionChoice())) return;
     await runner.run(BACKUP_TITLES, async (operation) => {
       await backUpToTarget(context, operation, kind);
-      showToast(`Backup saved to ${labels.destination}.`);
+      showToast(labels.success);
     });
   });
 
