@@ -19,18 +19,7 @@ const ROWS: { label: string; key: keyof JournalCounts }[] = [
 /** Three columns fit a dialog on the narrowest phone up to this scale. */
 const CELL_PROPS = { maxFontSizeMultiplier: 1.15 };
 
-interface ComparisonProps {
-  comparison: RestoreComparison;
-}
-
-function formatRow(
-  { currentCounts, backupCounts }: RestoreComparison,
-  { label, key }: (typeof ROWS)[number],
-): string {
-  return `${label}: ${currentCounts[key]} now, ${backupCounts[key]} in the backup`;
-}
-
-function ComparisonTable({ comparison }: ComparisonProps) {
+function TableHeader() {
   return (
     <>
       <View aria-hidden style={styles.row}>
@@ -48,36 +37,59 @@ function ComparisonTable({ comparison }: ComparisonProps) {
         ))}
       </View>
       <Divider />
-      {ROWS.map((row) => (
-        <View key={row.key} accessible aria-label={formatRow(comparison, row)} style={styles.row}>
-          <AppText {...CELL_PROPS} style={styles.label}>
-            {row.label}
-          </AppText>
-          <AppText {...CELL_PROPS} color="textOnControl" style={styles.count}>
-            {comparison.currentCounts[row.key].toLocaleString("en-US")}
-          </AppText>
-          <AppText {...CELL_PROPS} variant="bodyStrong" style={styles.count}>
-            {comparison.backupCounts[row.key].toLocaleString("en-US")}
-          </AppText>
-        </View>
-      ))}
     </>
   );
 }
 
-export function RestoreComparisonView({ comparison }: ComparisonProps) {
-  const { missingMediaCount } = comparison;
+interface CountRowProps {
+  label: string;
+  currentCount: number;
+  backupCount: number;
+}
+
+/** Three columns, or one sentence when the text is large. */
+function CountRow({ label, currentCount, backupCount }: CountRowProps) {
+  const isLargeText = useIsLargeText();
+  const sentence = `${label}: ${currentCount} now, ${backupCount} in the backup`;
+
+  return (
+    <View accessible aria-label={sentence} style={!isLargeText && styles.row}>
+      {isLargeText ? (
+        <AppText>{sentence}</AppText>
+      ) : (
+        <>
+          <AppText {...CELL_PROPS} style={styles.label}>
+            {label}
+          </AppText>
+          <AppText {...CELL_PROPS} color="textOnControl" style={styles.count}>
+            {currentCount.toLocaleString("en-US")}
+          </AppText>
+          <AppText {...CELL_PROPS} variant="bodyStrong" style={styles.count}>
+            {backupCount.toLocaleString("en-US")}
+          </AppText>
+        </>
+      )}
+    </View>
+  );
+}
+
+export function RestoreComparisonView({ comparison }: { comparison: RestoreComparison }) {
+  const { backupCounts, currentCounts, missingMediaCount } = comparison;
   const { backgroundColor } = useControlColors();
   const isLargeText = useIsLargeText();
 
   return (
     <>
       <View style={[styles.table, { backgroundColor }]}>
-        {isLargeText ? (
-          ROWS.map((row) => <AppText key={row.key}>{formatRow(comparison, row)}</AppText>)
-        ) : (
-          <ComparisonTable comparison={comparison} />
-        )}
+        {!isLargeText && <TableHeader />}
+        {ROWS.map(({ label, key }) => (
+          <CountRow
+            key={key}
+            label={label}
+            currentCount={currentCounts[key]}
+            backupCount={backupCounts[key]}
+          />
+        ))}
       </View>
       {missingMediaCount > 0 && (
         <Notice
