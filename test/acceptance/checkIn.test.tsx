@@ -51,7 +51,7 @@ test("acceptance 8: with location denied, a point picked on the map shows in the
   await press("Check in");
   await press("Calm", "radio");
   await press("Current position");
-  expect(await screen.findByText(/can't see your position/)).toBeOnTheScreen();
+  expect(await screen.findByText(/can’t see your position/)).toBeOnTheScreen();
 
   await press("Pick on map");
   await press("Map");

@@ -12,10 +12,10 @@ test("acceptance 7: Restore purchases shows member after a reinstall", async () 
   const { billing } = firstInstall;
   billing.state.isSynced = false;
   const app = await renderApp({ url: "/membership", device: { ...createTestDevice(), billing } });
-  expect(await screen.findByText("You're on the free plan")).toBeOnTheScreen();
+  expect(await screen.findByText("You’re on the free plan")).toBeOnTheScreen();
 
   await press("Restore purchases");
 
-  expect(await screen.findByText("You're a member")).toBeOnTheScreen();
+  expect(await screen.findByText("You’re a member")).toBeOnTheScreen();
   expect(await isMember(app)).toBe(true);
 });

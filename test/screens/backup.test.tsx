@@ -62,7 +62,7 @@ describe("export", () => {
 
     await press("Export to zip");
 
-    expect(await screen.findByText(/^1 attachment couldn't be found/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^1 attachment couldn’t be found/)).toBeOnTheScreen();
   });
 
   test("shows progress, and shares nothing after Cancel", async () => {
@@ -165,7 +165,7 @@ describe("Delete all data", () => {
 
     await press("Delete all data");
     expect(screen.getByText(RECOVERY_KEY)).toBeOnTheScreen();
-    await press("I've saved it");
+    await press("I’ve saved it");
     await confirmDeleteAll();
 
     expect(await app.secureStore.get(SECRET_KEYS.recoveryKey)).toBeNull();

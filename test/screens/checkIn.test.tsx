@@ -110,7 +110,7 @@ describe("saving", () => {
 
     await press("Save");
 
-    expect(await screen.findByText(/That day hasn't come yet/)).toBeOnTheScreen();
+    expect(await screen.findByText(/That day hasn’t come yet/)).toBeOnTheScreen();
     expect(await listEntries(app)).toEqual([]);
   });
 });

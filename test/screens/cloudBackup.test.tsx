@@ -41,7 +41,7 @@ async function connectWebDav(): Promise<void> {
 async function saveRecoveryKey(): Promise<string> {
   await press("Encrypt backups");
   const recoveryKey = String((await screen.findByText(KEY_PATTERN)).props.children);
-  await press("I've saved it");
+  await press("I’ve saved it");
   return recoveryKey;
 }
 
@@ -86,7 +86,7 @@ describe("encryption", () => {
 
     await press("Continue without encryption");
     expect(screen.getByText(/^Apple, and anyone who can sign in/)).toBeOnTheScreen();
-    await press("Don't encrypt");
+    await press("Don’t encrypt");
 
     expect(await screen.findByText("Handed to iCloud today at 12:00")).toBeOnTheScreen();
   });
@@ -99,7 +99,7 @@ describe("encryption", () => {
     await typeText(ENDING_LABEL, "????");
     await press("Turn on encryption");
 
-    expect(screen.getByText(/^That doesn't match/)).toBeOnTheScreen();
+    expect(screen.getByText(/^That doesn’t match/)).toBeOnTheScreen();
     expect(await app.secureStore.get(SECRET_KEYS.recoveryKey)).toBeNull();
   });
 
@@ -130,7 +130,7 @@ describe("encryption", () => {
 
     await press("Encryption");
 
-    expect(screen.getByText(/^The key on this phone can't be read/)).toBeOnTheScreen();
+    expect(screen.getByText(/^The key on this phone can’t be read/)).toBeOnTheScreen();
   });
 });
 
@@ -173,9 +173,9 @@ describe("targets", () => {
 
     await renderBackupScreen(device);
 
-    const texts = await screen.findAllByText(/^(Couldn't back up|You're offline|Letters outlast)/);
+    const texts = await screen.findAllByText(/^(Couldn’t back up|You’re offline|Letters outlast)/);
     expect(texts.map((text) => text.props.children)).toEqual([
-      "Couldn't back up to your WebDAV server",
+      "Couldn’t back up to your WebDAV server",
       ERROR_MESSAGES.WEBDAV_OFFLINE,
       "Letters outlast phones",
     ]);
@@ -196,7 +196,7 @@ describe("targets", () => {
   test.each([
     [{ isWaitingForWifi: true }, "Waiting for Wi-Fi"],
     [{ isOnDevice: true }, "This folder is on your phone"],
-    [{ missingMediaCount: 2 }, /^2 attachments couldn't be found/],
+    [{ missingMediaCount: 2 }, /^2 attachments couldn’t be found/],
   ])("explains the state %j", async (changes, text) => {
     const device = await launchWithTarget("icloud");
     await updateTargetState(device, "icloud", changes);
@@ -280,13 +280,13 @@ describe("automatic backup", () => {
     jest.spyOn(device.cloudDrive.directory, "list").mockRejectedValueOnce(SIGNED_OUT);
     const firstLaunch = await renderApp({ device });
     await advanceTimers(60_000);
-    expect(screen.getByText("Couldn't back up to iCloud Drive")).toBeOnTheScreen();
+    expect(screen.getByText("Couldn’t back up to iCloud Drive")).toBeOnTheScreen();
     firstLaunch.unmount();
 
     await renderApp({ device });
     await advanceTimers(10_000);
 
-    expect(screen.queryByText("Couldn't back up to iCloud Drive")).toBeNull();
+    expect(screen.queryByText("Couldn’t back up to iCloud Drive")).toBeNull();
     expect(listDriveFiles(device)).toHaveLength(1);
   });
 });

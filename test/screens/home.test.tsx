@@ -101,7 +101,7 @@ test.each([
   await press(label);
 
   await waitForPathname(pathname);
-  expect(screen.queryByText("There's nothing here")).toBeNull();
+  expect(screen.queryByText("There’s nothing here")).toBeNull();
 });
 
 describe("a failed cloud backup", () => {

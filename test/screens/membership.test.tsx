@@ -41,7 +41,7 @@ test("buys the selected plan and shows the end of its period", async () => {
   await press(/^Monthly/, "radio");
   await press("Subscribe for $2.99 / month");
 
-  expect(screen.getByText("You're a member")).toBeOnTheScreen();
+  expect(screen.getByText("You’re a member")).toBeOnTheScreen();
   expect(screen.getByText(/runs until 11 February 2027/)).toBeOnTheScreen();
 });
 
@@ -50,7 +50,7 @@ test("shows no date when the store reports no expiry", async () => {
 
   await press(/^Subscribe/);
 
-  expect(screen.getByText("You're a member")).toBeOnTheScreen();
+  expect(screen.getByText("You’re a member")).toBeOnTheScreen();
   expect(screen.queryByText(/2027/)).toBeNull();
 });
 
@@ -59,7 +59,7 @@ test("shows no message after a cancelled purchase", async () => {
 
   await press(/^Subscribe/);
 
-  expect(screen.getByText("You're on the free plan")).toBeOnTheScreen();
+  expect(screen.getByText("You’re on the free plan")).toBeOnTheScreen();
   expect(screen.queryByRole("alert")).toBeNull();
 });
 
@@ -89,7 +89,7 @@ test("completes a pending purchase when the store approves it", async () => {
   app.billing.startSubscription();
   await advanceTimers();
 
-  expect(screen.getByText("You're a member")).toBeOnTheScreen();
+  expect(screen.getByText("You’re a member")).toBeOnTheScreen();
 });
 
 test("stops waiting for approval when a restore finds no purchase", async () => {
@@ -98,7 +98,7 @@ test("stops waiting for approval when a restore finds no purchase", async () => 
 
   await press("Restore purchases");
 
-  expect(screen.getByText("You're on the free plan")).toBeOnTheScreen();
+  expect(screen.getByText("You’re on the free plan")).toBeOnTheScreen();
 });
 
 test("shows a loading state until a slow store sends its prices", async () => {
@@ -123,7 +123,7 @@ test("disables the actions during a slow purchase", async () => {
 test("launches on the stored entitlement without waiting for a slow store", async () => {
   await renderMembership({ mode: "slow" }, await createMemberDevice());
 
-  expect(screen.getByText("You're a member")).toBeOnTheScreen();
+  expect(screen.getByText("You’re a member")).toBeOnTheScreen();
 });
 
 test("loads the plans on Try again after the store was unreachable", async () => {

@@ -176,7 +176,7 @@ describe("audio", () => {
 
     act(() => playback.playingAudio[0]?.listener.onError(new Error("Source error")));
 
-    expect(screen.getByText(/can't be played here/)).toBeOnTheScreen();
+    expect(screen.getByText(/can’t be played here/)).toBeOnTheScreen();
   });
 });
 

@@ -130,7 +130,7 @@ test("keeps the earlier recording when the next one cannot start", async () => {
 
   await pressRecordAgain();
 
-  expect(screen.getByText(/Recording couldn't start/)).toBeOnTheScreen();
+  expect(screen.getByText(/Recording couldn’t start/)).toBeOnTheScreen();
   expect(await listStoredAttachments(app)).toMatchObject([{ durationSec: 42 }]);
 });
 

@@ -47,7 +47,7 @@ export const backupScenes: Scene[] = [
         .getByLabel("Recovery key", { exact: true })
         .fill("7K2M-9QXA-01BC-DEFG-HJKM-NPQR-STVV");
       await page.getByRole("button", { name: "Unlock backup" }).click();
-      await page.getByText(/doesn't open this backup/).waitFor();
+      await page.getByText(/doesn’t open this backup/).waitFor();
     },
   },
   {

@@ -24,7 +24,7 @@ async function openEncryptionChoice({ page, goto }: PreviewPage): Promise<void> 
 
 async function declineEncryption(page: Page): Promise<void> {
   await clickButton(page, "Continue without encryption");
-  await clickButton(page, "Don't encrypt");
+  await clickButton(page, "Don’t encrypt");
 }
 
 async function enableEncryptedDrive(preview: PreviewPage): Promise<void> {
@@ -32,7 +32,7 @@ async function enableEncryptedDrive(preview: PreviewPage): Promise<void> {
   await openEncryptionChoice(preview);
   await clickButton(page, "Encrypt backups");
   const recoveryKey = await page.getByText(/^(\w{4}-){6}\w{4}$/).innerText();
-  await clickButton(page, "I've saved it");
+  await clickButton(page, "I’ve saved it");
   await page.getByLabel(/^Last 4 characters/).fill(recoveryKey.slice(-4));
   await clickButton(page, "Turn on encryption");
   await page.getByText(/^Handed to iCloud/).waitFor();
@@ -75,7 +75,7 @@ export const cloudScenes: Scene[] = [
       const { page } = preview;
       await openEncryptionChoice(preview);
       await clickButton(page, "Encrypt backups");
-      await clickButton(page, "I've saved it");
+      await clickButton(page, "I’ve saved it");
       await page.getByLabel(/^Last 4 characters/).fill("UUUU");
       await clickButton(page, "Turn on encryption");
     },

@@ -15,7 +15,7 @@ async function subscribe(preview: PreviewPage, mode: string, route = "/membershi
 
 async function becomeMember(preview: PreviewPage, route?: string): Promise<void> {
   await subscribe(preview, "succeed", route);
-  await preview.page.getByText("You're a member").waitFor();
+  await preview.page.getByText("You’re a member").waitFor();
 }
 
 async function openWithStoreState(preview: PreviewPage, state: object): Promise<void> {

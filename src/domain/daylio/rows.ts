@@ -47,12 +47,12 @@ function describeInvalidDate(cell: string): string {
   const isAmbiguous = parseDate(cell, "dayFirst") && parseDate(cell, "monthFirst");
   return isAmbiguous
     ? `The date ${quoteValue(cell)} could start with the day or the month. Write it like 2024-05-30.`
-    : `The date ${quoteValue(cell)} isn't a day written like 2024-05-30.`;
+    : `The date ${quoteValue(cell)} isn’t a day written like 2024-05-30.`;
 }
 
 function describeInvalidTime(cell: string): string {
   if (cell === "") return "The time is missing.";
-  return `The time ${quoteValue(cell)} isn't written like 18:30 or 6:30 pm.`;
+  return `The time ${quoteValue(cell)} isn’t written like 18:30 or 6:30 pm.`;
 }
 
 function describeLongNote(length: number): string {

@@ -22,7 +22,7 @@ import { useScreenBlur } from "./useScreenBlur";
 const STOP_MESSAGES: Record<StopReason, string> = {
   requested: "Added to your letter.",
   interrupted: "Recording was interrupted. Everything up to then is in your letter.",
-  limitReached: "Recording stopped at 30 minutes. It's all in your letter.",
+  limitReached: "Recording stopped at 30 minutes. It’s all in your letter.",
 };
 
 interface RecorderSheetProps {

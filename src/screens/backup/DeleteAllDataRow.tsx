@@ -25,9 +25,9 @@ export function DeleteAllDataRow() {
     return confirm({
       title: "Save your recovery key first",
       message:
-        "It will be removed from this phone too. Your encrypted backups can't be opened without it.",
+        "It will be removed from this phone too. Your encrypted backups can’t be opened without it.",
       content: <RecoveryKeyText recoveryKey={recoveryKey} />,
-      confirmLabel: "I've saved it",
+      confirmLabel: "I’ve saved it",
     });
   }
 

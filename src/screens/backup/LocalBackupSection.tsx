@@ -27,7 +27,7 @@ export function LocalBackupSection({ isJournalEmpty }: { isJournalEmpty: boolean
     if (!archive || archive.missingMediaCount === 0) return;
     runner.showReport({
       title: "Some files were missing",
-      message: `${formatCount(archive.missingMediaCount, "attachment")} couldn't be found on this phone. Everything else is in the zip.`,
+      message: `${formatCount(archive.missingMediaCount, "attachment")} couldn’t be found on this phone. Everything else is in the zip.`,
     });
   });
 

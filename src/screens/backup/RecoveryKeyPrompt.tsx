@@ -35,7 +35,7 @@ export function RecoveryKeyPrompt({ rejectedKey, onAnswer }: RecoveryKeyPromptPr
         value={text}
         onChangeText={setText}
         error={text === rejectedKey ? ERROR_MESSAGES.BACKUP_KEY_WRONG : null}
-        hint="Capitals, spaces and dashes don't matter."
+        hint="Capitals, spaces and dashes don’t matter."
         autoCapitalize="characters"
         autoCorrect={false}
         autoComplete="off"

@@ -21,7 +21,7 @@ export function ReadableExportRow() {
     if (!readableExport?.missingFileCount) return;
     runner.showReport({
       title: `${formatCount(readableExport.missingFileCount, "attachment")} left out`,
-      message: "The copy holds everything else, and names each file that wasn't on this phone.",
+      message: "The copy holds everything else, and names each file that wasn’t on this phone.",
     });
   }
 

@@ -30,7 +30,7 @@ function useBackGuard({ step, hasChosenMoods, cancelTask, setStep }: ImportFlow)
     if (step.name === "moods") return setStep({ ...step, name: "preview" });
     const isConfirmed = await confirm({
       title: "Leave without importing?",
-      message: "The moods you matched won't be remembered.",
+      message: "The moods you matched won’t be remembered.",
       confirmLabel: "Leave",
       cancelLabel: "Stay",
     });
@@ -71,7 +71,7 @@ function DoneStep({ importedCount }: { importedCount: number }) {
       <EmptyState
         illustration={<MoodTileRow />}
         title={`${formatCount(importedCount, "check-in")} added`}
-        message="You'll find your Daylio days in the Calendar and the Timeline."
+        message="You’ll find your Daylio days in the Calendar and the Timeline."
       />
     </ImportLayout>
   );

@@ -60,7 +60,7 @@ export function PreviewSummary({ fileName, preview }: PreviewSummaryProps) {
       {skippedRows.length > 0 && (
         <SettingsRow
           icon="warning-outline"
-          title={`${formatCount(skippedRows.length, "row")} can't be imported`}
+          title={`${formatCount(skippedRows.length, "row")} can’t be imported`}
           status="Fix the file and import it again at any time"
           statusColor="warning"
         />

@@ -35,7 +35,7 @@ function getStatusText(status: MembershipStatus, isPurchasePending: boolean): St
     return {
       overline: "Active",
       color: "success",
-      title: "You're a member",
+      title: "You’re a member",
       message: status.periodEndsAt
         ? `Thank you. Your current period runs until ${formatDay(status.periodEndsAt)}.`
         : "Thank you for supporting Dear Later.",
@@ -45,8 +45,8 @@ function getStatusText(status: MembershipStatus, isPurchasePending: boolean): St
     return {
       overline: "Offline",
       color: "warning",
-      title: "You're a member",
-      message: `The store can't be reached. Go online by ${formatDay(status.graceEndsAt)} to keep your benefits.`,
+      title: "You’re a member",
+      message: `The store can’t be reached. Go online by ${formatDay(status.graceEndsAt)} to keep your benefits.`,
     };
   }
   if (isPurchasePending) return PENDING_TEXT;
@@ -67,7 +67,7 @@ function getStatusText(status: MembershipStatus, isPurchasePending: boolean): St
     };
   }
   return {
-    overline: "You're on the free plan",
+    overline: "You’re on the free plan",
     color: "textSecondary",
     title: "Send more than words",
     message: "Let future you hear and see today.",

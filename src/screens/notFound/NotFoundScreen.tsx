@@ -9,8 +9,8 @@ export function NotFoundScreen() {
     <Screen header={<ScreenHeader leading="back" />}>
       <EmptyState
         icon="compass-outline"
-        title="There's nothing here"
-        message="That link doesn't lead anywhere in Dear Later."
+        title="There’s nothing here"
+        message="That link doesn’t lead anywhere in Dear Later."
         action={{ label: "Go to Home", onPress: () => router.dismissTo("/") }}
       />
     </Screen>

@@ -36,13 +36,13 @@ const FACTS: { icon: IconName; title: string; text: string }[] = [
   },
   {
     icon: "phone-portrait-outline",
-    title: "An iPhone's own backup includes your journal",
-    text: "That is the backup your iPhone makes to iCloud or a computer. Android's own backup leaves it out.",
+    title: "An iPhone’s own backup includes your journal",
+    text: "That is the backup your iPhone makes to iCloud or a computer. Android’s own backup leaves it out.",
   },
   {
     icon: "hourglass-outline",
     title: "A seal is a promise the app keeps",
-    text: "It follows your phone's clock, so moving the date forward opens date letters early. Backups hold sealed letters in full.",
+    text: "It follows your phone’s clock, so moving the date forward opens date letters early. Backups hold sealed letters in full.",
   },
 ];
 

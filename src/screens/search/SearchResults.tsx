@@ -42,7 +42,7 @@ export function SearchResults({ text, scope, mood, tagId, onClearFilters }: Sear
     <EmptyState
       icon="search-outline"
       title="No matches"
-      message="Try fewer or different words. Letters you haven't opened are found by title only."
+      message="Try fewer or different words. Letters you haven’t opened are found by title only."
     />
   );
 

@@ -55,7 +55,7 @@ export function NotificationSettings() {
         <SettingsRow
           icon="happy-outline"
           title="Daily reminder"
-          status="Skipped once you've checked in"
+          status="Skipped once you’ve checked in"
           toggle={{ value: reminderOn, onChange: (value) => change.run({ reminderOn: value }) }}
         />
         {reminderOn && (

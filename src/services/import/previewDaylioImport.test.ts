@@ -26,7 +26,7 @@ test("counts entries, days, activities and moods without saving", async () => {
 
 test.each([
   [
-    "Daylio's columns",
+    "Daylio’s columns",
     'full_date,date,weekday,time,mood,activities,note_title,note\n2020-05-30,30 May,Saturday,6:50 pm,rad,"nap","","Tea, cake"',
   ],
   [
@@ -79,10 +79,10 @@ test.each([
     "01/02/2020,10:00,rad,,,",
     "The date “01/02/2020” could start with the day or the month. Write it like 2024-05-30.",
   ],
-  ["43981,10:00,rad,,,", "The date “43981” isn't a day written like 2024-05-30."],
+  ["43981,10:00,rad,,,", "The date “43981” isn’t a day written like 2024-05-30."],
   [",10:00,rad,,,", "The date is missing."],
   ["2027-01-12,10:00,rad,,,", "The date 2027-01-12 is in the future."],
-  ["2020-05-30,noon,rad,,,", "The time “noon” isn't written like 18:30 or 6:30 pm."],
+  ["2020-05-30,noon,rad,,,", "The time “noon” isn’t written like 18:30 or 6:30 pm."],
   ["2020-05-30,,rad,,,", "The time is missing."],
   ["2020-05-30,10:00,,,,", "The mood is missing."],
   [

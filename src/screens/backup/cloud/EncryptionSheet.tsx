@@ -59,7 +59,7 @@ export function EncryptionSheet({ state, labels, storedKey, onResult }: Encrypti
     const isConfirmed = await confirm({
       title: "Back up without encryption?",
       message: `${labels.readers} will be able to read your letters, even sealed ones, and see your check-ins, photos and places.`,
-      confirmLabel: "Don't encrypt",
+      confirmLabel: "Don’t encrypt",
       isDestructive: true,
     });
     if (!isConfirmed) return;
@@ -96,11 +96,11 @@ export function EncryptionSheet({ state, labels, storedKey, onResult }: Encrypti
           {isEncrypted && (
             <Notice
               tone="warning"
-              message="The key on this phone can't be read, so you'll get a new one. Keep your old key for earlier backups."
+              message="The key on this phone can’t be read, so you’ll get a new one. Keep your old key for earlier backups."
             />
           )}
           {state.encryption === "plain" && state.lastBackupAt !== null && (
-            <Notice message="Backups you've already made stay unencrypted." />
+            <Notice message="Backups you’ve already made stay unencrypted." />
           )}
         </>
       ),
@@ -130,7 +130,7 @@ export function EncryptionSheet({ state, labels, storedKey, onResult }: Encrypti
       actions: (
         <>
           {shareButton}
-          <Button label="I've saved it" onPress={() => setStep("confirm")} />
+          <Button label="I’ve saved it" onPress={() => setStep("confirm")} />
         </>
       ),
     },
@@ -142,7 +142,7 @@ export function EncryptionSheet({ state, labels, storedKey, onResult }: Encrypti
           value={typedEnding}
           onChangeText={setTypedEnding}
           error={
-            typedEnding === rejectedEnding ? "That doesn't match. Look at the key again." : null
+            typedEnding === rejectedEnding ? "That doesn’t match. Look at the key again." : null
           }
           hint="Read them from the copy you just saved."
           autoFocus

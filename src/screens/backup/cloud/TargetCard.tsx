@@ -96,7 +96,7 @@ function TargetNotices({ state }: { state: TargetState }) {
         <Notice
           tone="warning"
           title="Some files were missing"
-          message={`${formatCount(state.missingMediaCount, "attachment")} couldn't be found on this phone. Everything else was backed up.`}
+          message={`${formatCount(state.missingMediaCount, "attachment")} couldn’t be found on this phone. Everything else was backed up.`}
         />
       )}
     </>

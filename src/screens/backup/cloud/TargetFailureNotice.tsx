@@ -17,7 +17,7 @@ export function TargetFailureNotice({ state, action }: TargetFailureNoticeProps)
   return (
     <Notice
       tone="warning"
-      title={`Couldn't back up to ${getTargetLabels(state.kind, cloudDrive).destination}`}
+      title={`Couldn’t back up to ${getTargetLabels(state.kind, cloudDrive).destination}`}
       message={ERROR_MESSAGES[state.lastError ?? "UNEXPECTED"]}
       action={action}
     />
