@@ -1,5 +1,5 @@
-const expoConfig = require("eslint-config-expo/flat");
 const { defineConfig } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
 const globals = require("globals");
 
 /** Each layer may import from its own row and from the rows below it. */

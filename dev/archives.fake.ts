@@ -1,9 +1,10 @@
+import type * as ZipJs from "@zip.js/zip.js";
+
 import { AppError } from "@/domain/errors";
 import { throwIfCancelled } from "@/domain/progress";
 import type { Archives } from "@/platform/backup/types";
 import type { FileSystem } from "@/platform/fileSystem/types";
 import { readFileBytes, writeFileBytes } from "@/services/storage/fileContents";
-import type * as ZipJs from "@zip.js/zip.js";
 
 const AES_256_STRENGTH = 3;
 

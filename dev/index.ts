@@ -1,9 +1,10 @@
 import "@expo/metro-runtime";
 
-import type { Adapters } from "@/platform/adapters";
-import { registerApp } from "@/registerApp";
 import { createElement } from "react";
 import { Platform } from "react-native";
+
+import type { Adapters } from "@/platform/adapters";
+import { registerApp } from "@/registerApp";
 
 import { createDevBillingAdapters } from "./billing";
 import { devClock } from "./devClock";

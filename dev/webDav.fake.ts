@@ -1,7 +1,8 @@
+import { Buffer } from "buffer";
+
 import type { Http, HttpRequest, HttpResponse, HttpTextRequest } from "@/platform/cloud/types";
 import type { FileSystem } from "@/platform/fileSystem/types";
 import { readFileBytes, writeFileBytes } from "@/services/storage/fileContents";
-import { Buffer } from "buffer";
 
 /** The only server that the browser preview and the screen tests can reach. */
 export const TEST_WEBDAV_LOGIN = {

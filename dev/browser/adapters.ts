@@ -1,6 +1,7 @@
+import { randomUUID } from "expo-crypto";
+
 import { connectDeviceSqlite } from "@/platform/sqlite/device";
 import { deviceSystem } from "@/platform/system/device";
-import { randomUUID } from "expo-crypto";
 
 import { createBrowserBackupAdapters } from "./backup";
 import { createBrowserCloudAdapters } from "./cloud";

@@ -1,5 +1,6 @@
-import type { EditorAdapters, EditorViewProps } from "@/platform/editor/types";
 import { useEffect, useImperativeHandle, useRef } from "react";
+
+import type { EditorAdapters, EditorViewProps } from "@/platform/editor/types";
 
 import editorPage from "../../editor/generated/page.json";
 

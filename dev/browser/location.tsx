@@ -1,9 +1,10 @@
+import type { CSSProperties, MouseEvent } from "react";
+
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import type { Coordinates } from "@/domain/coordinates";
 import { AppError } from "@/domain/errors";
 import type { LocationAdapters, LocationMapProps } from "@/platform/location/types";
-import type { CSSProperties, MouseEvent } from "react";
 
 const MARKER_SIZE = 36;
 const MAP_COLORS = {

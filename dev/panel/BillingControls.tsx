@@ -1,8 +1,9 @@
+import upperFirst from "lodash/upperFirst";
+import { useState } from "react";
+
 import { Chip } from "@/components/Chip";
 import { ChipRow } from "@/components/ChipRow";
 import { SectionLabel } from "@/components/SectionLabel";
-import upperFirst from "lodash/upperFirst";
-import { useState } from "react";
 
 import { devBilling } from "../billing";
 import { BILLING_MODES, type FakeBillingState } from "../billing.fake";

@@ -1,3 +1,6 @@
+import { useEffect, useMemo, useState } from "react";
+import { Pressable, StyleSheet } from "react-native";
+
 import { Button } from "@/components/Button";
 import { Chip } from "@/components/Chip";
 import { ChipRow } from "@/components/ChipRow";
@@ -8,8 +11,6 @@ import { useAction } from "@/hooks/useAction";
 import { useServiceContext } from "@/hooks/useServiceContext";
 import { useToday } from "@/state/today";
 import { useTheme } from "@/theme/ThemeProvider";
-import { useEffect, useMemo, useState } from "react";
-import { Pressable, StyleSheet } from "react-native";
 
 import { BillingControls } from "./BillingControls";
 import { createDevTools } from "./devTools";

@@ -1,3 +1,5 @@
+import { Buffer } from "buffer";
+
 import { insertAttachments } from "@/database/attachmentRepository";
 import { insertEntries } from "@/database/entryRepository";
 import { ensureEventTags } from "@/database/eventTagRepository";
@@ -8,7 +10,6 @@ import { getTagKey, type EntryRecord } from "@/domain/entry";
 import { ENVELOPE_COLORS, type LetterCondition, type LetterRecord } from "@/domain/letter";
 import { getCurrentTime, type ServiceContext } from "@/services/context";
 import { writeFileBytes } from "@/services/storage/fileContents";
-import { Buffer } from "buffer";
 
 import { SAMPLE_ENTRIES } from "./sampleEntries";
 import { DEFAULT_BODY, SAMPLE_LETTERS, type SampleLetter } from "./sampleLetters";

@@ -3,10 +3,10 @@ import fs from "node:fs";
 import { deleteLetter } from "@/services/letters/deleteLetter";
 import { getLetterCounts } from "@/services/letters/readLetters";
 
-import { createMediaFile, createSealedLetter } from "../../test/support/builders";
-import { createTestDevice, launchServices } from "../../test/support/testDevice";
 import { insertAttachments } from "./attachmentRepository";
 import { openDatabase } from "./database";
+import { createMediaFile, createSealedLetter } from "../../test/support/builders";
+import { createTestDevice, launchServices } from "../../test/support/testDevice";
 
 const INSERT_PREFERENCE = "INSERT INTO preferences VALUES ('key', '1')";
 const SELECT_PREFERENCE = "SELECT value FROM preferences WHERE key = 'key'";

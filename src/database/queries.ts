@@ -15,7 +15,7 @@ export async function getFirst<Row>(
 }
 
 /** Returns "?, ?, ?" with one placeholder per value. */
-export function getPlaceholders(values: readonly unknown[]): string {
+function getPlaceholders(values: readonly unknown[]): string {
   return values.map(() => "?").join(", ");
 }
 

@@ -1,4 +1,3 @@
-import { setTimeZone } from "../../test/support/timeZone";
 import {
   addToDate,
   formatDate,
@@ -9,6 +8,7 @@ import {
   toDateTime,
   toLocalDate,
 } from "./dates";
+import { setTimeZone } from "../../test/support/timeZone";
 
 test.each([
   ["Pacific/Auckland", "2026-12-31T11:30:00Z", "2027-01-01"],

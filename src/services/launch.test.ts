@@ -1,7 +1,7 @@
+import { getLetterCounts, getLetterSummary } from "./letters/readLetters";
 import { createSealedLetter } from "../../test/support/builders";
 import { createTestDevice, launchServices } from "../../test/support/testDevice";
 import { setTimeZone } from "../../test/support/timeZone";
-import { getLetterCounts, getLetterSummary } from "./letters/readLetters";
 
 describe.each([
   ["America/Los_Angeles", "2027-03-28T23:59:59", "2027-03-29"],

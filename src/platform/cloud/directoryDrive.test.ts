@@ -19,7 +19,7 @@ jest.mock("expo-file-system", () =>
 beforeEach(resetDocumentTree);
 
 describe.each([
-  { provider: "the phone’s storage", treeUri: DEVICE_TREE_URI, isOnDevice: true },
+  { provider: "the phone's storage", treeUri: DEVICE_TREE_URI, isOnDevice: true },
   { provider: "a provider with opaque ids", treeUri: CLOUD_TREE_URI, isOnDevice: false },
 ])("on $provider", ({ treeUri, isOnDevice }) => {
   describeTargetContract(async () => {

@@ -1,5 +1,6 @@
 import { addToDate } from "@/domain/dates";
 
+import { reconcileNotifications, requestNotificationPermission } from "./reconcileNotifications";
 import { createSealedLetter } from "../../../test/support/builders";
 import { createTestDevice, launchServices } from "../../../test/support/testDevice";
 import { setTimeZone } from "../../../test/support/timeZone";
@@ -7,7 +8,6 @@ import { deleteLetter } from "../letters/deleteLetter";
 import { openLetter } from "../letters/readLetters";
 import { unlockDueLetters } from "../letters/unlockLetters";
 import { updateSettings } from "../settings/settings";
-import { reconcileNotifications, requestNotificationPermission } from "./reconcileNotifications";
 
 async function launchWithPermission(time = "2027-01-11T12:00:00") {
   const context = await launchServices(createTestDevice(time));

@@ -1,6 +1,6 @@
-import { launchServices } from "../../../test/support/testDevice";
 import { writeFileBytes } from "./fileContents";
 import { createTemporaryDirectory, removeStaleTemporaryFiles } from "./temporaryFiles";
+import { launchServices } from "../../../test/support/testDevice";
 
 async function createTemporaryFile(context) {
   const uri = (await createTemporaryDirectory(context)).getFileUri("file.txt");

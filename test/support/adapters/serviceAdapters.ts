@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 
-import { createFakeNotifications } from "../../../dev/notifications.fake";
 import { createTestBackupAdapters } from "./backup";
 import { createTestBillingAdapters } from "./billing";
 import { createTestClock } from "./clock";
@@ -8,6 +7,7 @@ import { createTestCloudAdapters } from "./cloud";
 import { createTestDocuments } from "./documents";
 import { createNodeFileSystem } from "./fileSystem";
 import { createTestMediaAdapters } from "./media";
+import { createFakeNotifications } from "../../../dev/notifications.fake";
 
 /** Every service adapter except SQLite: real files under `rootDirectory`, and fakes. */
 export function createTestServiceAdapters(rootDirectory: string, time = "2027-01-11T12:00:00") {
