@@ -1,5 +1,7 @@
 import type { Page } from "playwright-core";
 
+import { DOUBLE_TAP_INTERVAL_MS } from "@/components/usePressGuard";
+
 import samplePhotos from "../../../dev/sampleData/samplePhotos.json";
 
 interface ChosenFile {
@@ -67,6 +69,9 @@ export async function attachVideo(page: Page, name: string): Promise<void> {
 export async function subscribeFromCompose(page: Page): Promise<void> {
   await clickButton(page, "Add audio, members only");
   await clickButton(page, /^Subscribe/);
+  // This button replaces Subscribe in place, so an immediate click would count as a double tap.
+  await page.getByRole("button", { name: "Back to your letter" }).waitFor();
+  await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
   await clickButton(page, "Back to your letter");
 }
 

@@ -1,21 +1,13 @@
 import { spawn } from "node:child_process";
-import { once } from "node:events";
-import net from "node:net";
 import { setTimeout as sleep } from "node:timers/promises";
+
+import { findFreePort } from "../../support/findFreePort";
 
 const STARTUP_TIMEOUT_MS = 120_000;
 
 export interface PreviewServer {
   url: string;
   stop(): void;
-}
-
-export async function findFreePort(): Promise<number> {
-  const server = net.createServer().listen(0, "127.0.0.1");
-  await once(server, "listening");
-  const { port } = server.address() as net.AddressInfo;
-  await once(server.close(), "close");
-  return port;
 }
 
 async function fetchWhenListening(url: string): Promise<Response> {

@@ -7,6 +7,8 @@ import os from "node:os";
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 
+import { findFreePort } from "../../support/findFreePort";
+
 export const ASCII_ACCOUNT = { username: "writer", password: "correct horse" };
 export const UNICODE_ACCOUNT = { username: "作者", password: "pä:ß密Í$" };
 
@@ -115,14 +117,6 @@ const SERVER_COMMANDS = {
   nginx: getNginxCommand,
   rclone: getRcloneCommand,
 };
-
-async function findFreePort(): Promise<number> {
-  const server = net.createServer().listen(0, "127.0.0.1");
-  await once(server, "listening");
-  const { port } = server.address() as net.AddressInfo;
-  await once(server.close(), "close");
-  return port;
-}
 
 function isListening(port: number): Promise<boolean> {
   return new Promise((resolve) => {
