@@ -87,12 +87,18 @@ interface LeadingButtonProps {
 function LeadingButton({ type, badge, onPress }: LeadingButtonProps) {
   const navigation = useNavigation();
 
-  function navigate() {
+  function performDefaultAction() {
     if (type === "menu") navigation.dispatch(DrawerActions.openDrawer());
     else navigateBack();
   }
 
-  return <IconButton {...LEADING_BUTTONS[type]} badge={badge} onPress={onPress ?? navigate} />;
+  return (
+    <IconButton
+      {...LEADING_BUTTONS[type]}
+      badge={badge}
+      onPress={onPress ?? performDefaultAction}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

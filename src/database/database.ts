@@ -2,7 +2,7 @@ import { AppError } from "@/domain/errors";
 import { createSerialQueue } from "@/domain/serialQueue";
 import type { SqlExecutor, SqliteConnection } from "@/platform/sqlite/types";
 
-import { migrate } from "./migrate";
+import { runMigrations } from "./migrate";
 import { runTransaction } from "./transaction";
 
 export type DatabaseTask<Result> = (sql: SqlExecutor) => Promise<Result>;
@@ -23,7 +23,7 @@ export interface Database {
 }
 
 function createDatabase(connection: SqliteConnection): Database {
-  const enqueue = createSerialQueue();
+  const enqueueTask = createSerialQueue();
   const listeners = new Set<() => void>();
 
   async function runWrite<Result>(task: DatabaseTask<Result>): Promise<Result> {
@@ -42,14 +42,14 @@ function createDatabase(connection: SqliteConnection): Database {
   }
 
   return {
-    read: (task) => enqueue(() => task(connection)),
-    write: (task) => enqueue(() => runWrite(task)),
+    read: (task) => enqueueTask(() => task(connection)),
+    write: (task) => enqueueTask(() => runWrite(task)),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    truncateLog: () => enqueue(() => connection.execute("PRAGMA wal_checkpoint(TRUNCATE)")),
-    close: () => enqueue(() => connection.close()),
+    truncateLog: () => enqueueTask(() => connection.execute("PRAGMA wal_checkpoint(TRUNCATE)")),
+    close: () => enqueueTask(() => connection.close()),
   };
 }
 
@@ -58,7 +58,7 @@ export async function openDatabase(connect: () => Promise<SqliteConnection>): Pr
   let connection: SqliteConnection | undefined;
   try {
     connection = await connect();
-    await migrate(connection);
+    await runMigrations(connection);
     return createDatabase(connection);
   } catch (error) {
     await connection?.close();

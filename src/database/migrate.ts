@@ -16,7 +16,7 @@ const CONNECTION_PRAGMAS = `
   PRAGMA secure_delete = ON;
 `;
 
-export async function migrate(sql: SqlExecutor): Promise<void> {
+export async function runMigrations(sql: SqlExecutor): Promise<void> {
   const row = await getFirst<{ user_version: number }>(sql, "PRAGMA user_version");
   const appliedCount = row?.user_version ?? 0;
   if (appliedCount > MIGRATIONS.length) {

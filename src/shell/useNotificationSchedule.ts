@@ -9,8 +9,8 @@ export function useNotificationSchedule(): void {
   const context = useServiceContext();
 
   useEffect(() => {
-    const reconcile = () => reconcileNotifications(context).catch(console.error);
-    void reconcile();
-    return dataRevisionStore.subscribe(reconcile);
+    const reconcileSchedule = () => reconcileNotifications(context).catch(console.error);
+    void reconcileSchedule();
+    return dataRevisionStore.subscribe(reconcileSchedule);
   }, [context]);
 }

@@ -19,7 +19,7 @@ import {
   SEEDED_ZIP,
 } from "../support/backupScreens";
 import { buildDraft, createMediaFile } from "../support/builders";
-import { press, renderApp } from "../support/renderApp";
+import { pressControl, renderApp } from "../support/renderApp";
 import { launchServices } from "../support/testDevice";
 
 test("acceptance 9: an exported zip restores everything after Delete all data", async () => {
@@ -33,7 +33,7 @@ test("acceptance 9: an exported zip restores everything after Delete all data", 
 
   const { bytes } = await exportAndShare(app);
   act(() => router.navigate("/settings"));
-  await press("Delete all data");
+  await pressControl("Delete all data");
   await confirmDeleteAll();
   expect(await readJournal(app)).toMatchObject({ letters: [], entries: [], attachments: [] });
   expect(await listMediaFiles(app)).toEqual([]);

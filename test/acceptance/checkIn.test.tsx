@@ -4,15 +4,15 @@ import { AppError } from "@/domain/errors";
 import { getLetterSummary } from "@/services/letters/readLetters";
 
 import { createSealedLetter } from "../support/builders";
-import { press, renderApp, waitForPathname } from "../support/renderApp";
+import { pressControl, renderApp, waitForPathname } from "../support/renderApp";
 import { createTestDevice, launchServices } from "../support/testDevice";
 
 const CALM_LETTER = { title: "Remember this calm", kind: "mood", unlockMood: "calm" } as const;
 
 async function checkIn(moodName: string): Promise<void> {
-  await press("Check in");
-  await press(moodName, "radio");
-  await press("Save");
+  await pressControl("Check in");
+  await pressControl(moodName, "radio");
+  await pressControl("Save");
 }
 
 test("acceptance 3: a calm letter sealed two days ago stays sealed for sad and unlocks for calm", async () => {
@@ -48,18 +48,18 @@ test("acceptance 8: with location denied, a point picked on the map shows in the
   app.location.getCurrentPosition.mockRejectedValue(
     new AppError("LOCATION_PERMISSION_DENIED", "foreground permission status is denied"),
   );
-  await press("Check in");
-  await press("Calm", "radio");
-  await press("Current position");
+  await pressControl("Check in");
+  await pressControl("Calm", "radio");
+  await pressControl("Current position");
   expect(await screen.findByText(/can’t see your position/)).toBeOnTheScreen();
 
-  await press("Pick on map");
-  await press("Map");
-  await press("Use this place");
-  await press("Save");
+  await pressControl("Pick on map");
+  await pressControl("Map");
+  await pressControl("Use this place");
+  await pressControl("Save");
   await waitForPathname("/");
-  await press(/Open menu/);
-  await press("Timeline", "link");
+  await pressControl(/Open menu/);
+  await pressControl("Timeline", "link");
 
   expect(await screen.findByText("48.86° N, 2.29° E")).toBeOnTheScreen();
 });

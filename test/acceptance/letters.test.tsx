@@ -1,24 +1,24 @@
 import { screen } from "expo-router/testing-library";
 
-import { advanceTimers, press, renderApp, typeText } from "../support/renderApp";
+import { advanceTimers, pressControl, renderApp, typeText } from "../support/renderApp";
 
 async function sealEventLetter(letter: { title: string; body: string; goal: string }) {
-  await press("Write letter");
+  await pressControl("Write letter");
   await typeText("Title", letter.title);
   await typeText("Letter body", letter.body);
-  await press("Event", "radio");
+  await pressControl("Event", "radio");
   await typeText("Your goal", letter.goal);
-  await press("Seal");
-  await press("Seal letter");
-  await press("Skip");
+  await pressControl("Seal");
+  await pressControl("Seal letter");
+  await pressControl("Skip");
 }
 
 test("acceptance 1: a fresh install shows the empty states of Home and Letters", async () => {
   await renderApp();
   expect(await screen.findByText("Write your first letter to the future.")).toBeOnTheScreen();
 
-  await press("Open menu");
-  await press("Letters", "link");
+  await pressControl("Open menu");
+  await pressControl("Letters", "link");
 
   expect(await screen.findByText("No letters yet")).toBeOnTheScreen();
 });
@@ -26,16 +26,16 @@ test("acceptance 1: a fresh install shows the empty states of Home and Letters",
 test("acceptance 5: completing the goal opens an event letter and marks it as read", async () => {
   await renderApp();
   await sealEventLetter({ title: "Thesis", body: "You did it.", goal: "Submit the thesis" });
-  await press("Thesis, Opens when goal is done");
+  await pressControl("Thesis, Opens when goal is done");
   expect(await screen.findByText("Submit the thesis")).toBeOnTheScreen();
 
-  await press("Mark goal completed");
-  await press("Yes, open it");
-  await press("Skip");
+  await pressControl("Mark goal completed");
+  await pressControl("Yes, open it");
+  await pressControl("Skip");
   expect(await screen.findByText("You did it.")).toBeOnTheScreen();
 
-  await press("Back");
-  await press("Read", "radio");
+  await pressControl("Back");
+  await pressControl("Read", "radio");
   expect(
     await screen.findByRole("button", { name: "Thesis, Opened 11 January" }),
   ).toBeOnTheScreen();
@@ -44,7 +44,7 @@ test("acceptance 5: completing the goal opens an event letter and marks it as re
 test("acceptance 12: a sealed letter has no edit controls, and deleting it asks first", async () => {
   await renderApp();
   await sealEventLetter({ title: "Thesis", body: "You did it.", goal: "Submit the thesis" });
-  await press("Thesis, Opens when goal is done");
+  await pressControl("Thesis, Opens when goal is done");
   await advanceTimers(1_000);
   expect(screen.getAllByRole("button").map((button) => button.props.accessibilityLabel)).toEqual([
     "Back",
@@ -53,14 +53,14 @@ test("acceptance 12: a sealed letter has no edit controls, and deleting it asks 
   ]);
   expect(screen.queryByLabelText(/Title|Letter body|Your goal/)).toBeNull();
 
-  await press("More options");
-  await press("Delete letter");
+  await pressControl("More options");
+  await pressControl("Delete letter");
   expect(await screen.findByText("Delete this letter?")).toBeOnTheScreen();
-  await press("Keep letter");
+  await pressControl("Keep letter");
   expect(await screen.findByText("Opens when goal is done")).toBeOnTheScreen();
 
-  await press("More options");
-  await press("Delete letter");
-  await press("Delete");
+  await pressControl("More options");
+  await pressControl("Delete letter");
+  await pressControl("Delete");
   expect(await screen.findByText("No letters yet")).toBeOnTheScreen();
 });

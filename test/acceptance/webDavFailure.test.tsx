@@ -3,16 +3,16 @@ import { screen } from "expo-router/testing-library";
 import { getTargetState } from "@/services/cloud/targets";
 
 import { TEST_WEBDAV_LOGIN } from "../../dev/webDav.fake";
-import { press, renderApp, typeText } from "../support/renderApp";
+import { pressControl, renderApp, typeText } from "../support/renderApp";
 
 test("acceptance 11: a wrong WebDAV password shows an authentication failure and sets lastStatus to failed", async () => {
   const app = await renderApp({ url: "/backup" });
 
-  await press("WebDAV server");
+  await pressControl("WebDAV server");
   await typeText("Server URL", TEST_WEBDAV_LOGIN.url);
   await typeText("Username", TEST_WEBDAV_LOGIN.username);
   await typeText("Password", "not the password");
-  await press("Test connection");
+  await pressControl("Test connection");
 
   expect(await screen.findByText(/^Authentication failed/)).toBeOnTheScreen();
   expect(await getTargetState(app, "webdav")).toMatchObject({

@@ -93,12 +93,12 @@ describe("export", () => {
     const { openWriter } = source.fileSystem;
     jest.spyOn(source.fileSystem, "openWriter").mockImplementationOnce(async (uri) => {
       const writer = await openWriter(uri);
-      async function write(bytes: Uint8Array): Promise<void> {
+      async function writeChunk(bytes: Uint8Array): Promise<void> {
         const isAfterLetters = Buffer.from(bytes).includes('"entries":[');
         if (isAfterLetters) await saveDraft(source, buildDraft({ title: "Written meanwhile" }));
         await writer.write(bytes);
       }
-      return { ...writer, write };
+      return { ...writer, write: writeChunk };
     });
 
     await expectIdenticalRestore(await exportZip(source));
@@ -198,10 +198,10 @@ describe("restore", () => {
   });
 
   test("keeps its media when orphan cleanup runs before the transaction", async () => {
-    const { write } = destination.database;
+    const { writeChunk } = destination.database;
     jest.spyOn(destination.database, "write").mockImplementationOnce(async (task) => {
       await removeOrphanedMedia(destination);
-      return write(task);
+      return writeChunk(task);
     });
 
     await expectIdenticalRestore(await exportZip(source));

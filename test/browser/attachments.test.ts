@@ -12,7 +12,7 @@ import { openPreview } from "./support/openPreview";
 
 async function openCompose() {
   const preview = await openPreview({ reducedMotion: "reduce" });
-  await preview.goto("/compose");
+  await preview.openRoute("/compose");
   return preview;
 }
 

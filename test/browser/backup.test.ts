@@ -33,21 +33,21 @@ async function readContents(zip: Buffer) {
 }
 
 test("a downloaded zip restores everything after Delete all data", async () => {
-  const { page, errors, goto, loadSampleData } = await openPreview();
+  const { page, errors, openRoute, loadSampleData } = await openPreview();
   await loadSampleData();
-  await goto("/backup");
+  await openRoute("/backup");
   const zip = await downloadZip(page);
 
-  await goto("/settings");
+  await openRoute("/settings");
   await getButton(page, "Delete all data").click();
   await page.getByLabel("Type DELETE to confirm").fill("delete");
   await getButton(page, "Delete everything").click();
   await page.getByText("All data was deleted.").waitFor();
-  await goto("/backup");
+  await openRoute("/backup");
   await page.getByText("Nothing to export yet").waitFor();
   await chooseZip(page, zip);
   await confirmRestore(page);
-  await goto("/backup");
+  await openRoute("/backup");
 
   const expected = await readContents(zip);
   expect(expected.hexMedia).not.toEqual([]);
@@ -56,8 +56,8 @@ test("a downloaded zip restores everything after Delete all data", async () => {
 });
 
 test("an encrypted backup restores with its typed recovery key", async () => {
-  const { page, goto } = await openPreview();
-  await goto("/backup");
+  const { page, openRoute } = await openPreview();
+  await openRoute("/backup");
 
   await chooseZip(page, fs.readFileSync("test/fixtures/backup-v1-encrypted.zip"));
   await page.getByLabel("Recovery key", { exact: true }).fill("7k2m 9qxa 01bc defg hjkm npqr stvw");

@@ -21,7 +21,7 @@ async function attachPhoto(page: Page): Promise<void> {
 }
 
 test("writes, seals and, a day later, reads a formatted letter with a photo", async () => {
-  const { page, advanceDays, goto, errors, remoteRequestUrls } = await openPreview();
+  const { page, advanceDays, openRoute, errors, remoteRequestUrls } = await openPreview();
   await openCompose(page, "Thirty");
   await page.keyboard.type("I am ");
   await toggleFormat(page, "Bold");
@@ -40,7 +40,7 @@ test("writes, seals and, a day later, reads a formatted letter with a photo", as
   expect(await page.content()).not.toContain("happier");
 
   await advanceDays(1);
-  await goto("/review");
+  await openRoute("/review");
   await getButton(page, /^Thirty/).click();
 
   await page.getByText("I am happier than I expected.").waitFor();
@@ -54,14 +54,14 @@ test("writes, seals and, a day later, reads a formatted letter with a photo", as
 });
 
 test("restores an autosaved draft with its formatting after a reload", async () => {
-  const { page, goto } = await openPreview();
+  const { page, openRoute } = await openPreview();
   await getButton(page, "Write letter").click();
   await getBodyEditor(page).click();
   await toggleFormat(page, "Italic");
   await page.keyboard.type("Unfinished");
   await page.getByText("Draft saved").waitFor();
 
-  await goto("/letters");
+  await openRoute("/letters");
   await getButton(page, /^Untitled letter/).click();
 
   expect(await getBodyEditor(page).innerHTML()).toBe("<p><em>Unfinished</em></p>");

@@ -3,7 +3,7 @@ import { getButton } from "./support/composePage";
 import { openPreview } from "./support/openPreview";
 
 test("visiting every screen and saving a check-in makes no request beyond localhost", async () => {
-  const { page, goto, loadSampleData, errors, remoteRequestUrls } = await openPreview();
+  const { page, openRoute, loadSampleData, errors, remoteRequestUrls } = await openPreview();
   await loadSampleData();
 
   await getButton(page, "Check in").click();
@@ -11,7 +11,7 @@ test("visiting every screen and saving a check-in makes no request beyond localh
   await getButton(page, "Save").click();
   await page.getByText("You feel calm today").waitFor();
   for (const url of Object.values(getRouteUrls("missing"))) {
-    await goto(url);
+    await openRoute(url);
     await page.getByRole("button").first().waitFor();
   }
 

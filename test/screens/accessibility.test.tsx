@@ -6,7 +6,7 @@ import { Pressable, TextInput, View } from "react-native";
 import { getLetterPage } from "@/services/letters/listLetters";
 
 import { loadSampleData } from "../../dev/sampleData/loadSampleData";
-import { advanceTimers, press, renderApp } from "../support/renderApp";
+import { advanceTimers, pressControl, renderApp } from "../support/renderApp";
 import { getRouteUrls } from "../support/routes";
 import { launchServices } from "../support/testDevice";
 
@@ -102,7 +102,7 @@ describe("every control has a role and a label", () => {
   test("in the drawer", async () => {
     await renderApp();
 
-    await press(/Open menu/);
+    await pressControl(/Open menu/);
 
     await expectCompleteControls();
   });

@@ -18,7 +18,7 @@ import {
 import { createSealedLetter } from "../support/builders";
 import {
   advanceTimers,
-  press,
+  pressControl,
   renderApp,
   setAppState,
   typeText,
@@ -43,7 +43,7 @@ describe("the setting", () => {
   test("turns on after authentication and protects the app switcher", async () => {
     const app = await renderApp({ url: "/settings" });
 
-    await press("App lock", "switch");
+    await pressControl("App lock", "switch");
 
     expect(screen.getByRole("switch", { name: "App lock" })).toBeChecked();
     expect(app.appWindow.setSwitcherProtection).toHaveBeenLastCalledWith(true);
@@ -53,7 +53,7 @@ describe("the setting", () => {
     const app = await renderApp({ url: "/settings" });
     app.authenticator.authenticate.mockResolvedValue("noPasscode");
 
-    await press("App lock", "switch");
+    await pressControl("App lock", "switch");
 
     expect(screen.getByText(ERROR_MESSAGES.LOCK_NO_PASSCODE)).toBeOnTheScreen();
     expect(await getSettings(app)).toMatchObject({ appLockOn: false });
@@ -62,7 +62,7 @@ describe("the setting", () => {
   test("stays on when the prompt to turn it off is cancelled", async () => {
     await launchUnlockedApp("/settings");
 
-    await press("App lock", "switch");
+    await pressControl("App lock", "switch");
 
     expect(screen.getByRole("switch", { name: "App lock" })).toBeChecked();
   });
@@ -71,7 +71,7 @@ describe("the setting", () => {
     const app = await launchUnlockedApp("/settings");
     app.authenticator.authenticate.mockResolvedValue("authenticated");
 
-    await press("App lock", "switch");
+    await pressControl("App lock", "switch");
 
     expect(screen.getByRole("switch", { name: "App lock" })).not.toBeChecked();
     expect(app.appWindow.setSwitcherProtection).toHaveBeenLastCalledWith(false);
@@ -204,14 +204,14 @@ describe("after the background", () => {
 
   test("covers an open sheet and keeps its input", async () => {
     const app = await launchUnlockedApp("/settings");
-    await press("Daily reminder", "switch");
-    await press("Reminder time");
+    await pressControl("Daily reminder", "switch");
+    await pressControl("Reminder time");
     await typeText("Time", "07:30");
 
     await backgroundAppUntil(app, "2027-01-11T13:00:00");
     expect(screen.queryByRole("button", { name: "Done" })).toBeNull();
     await unlockApp(app);
-    await press("Done");
+    await pressControl("Done");
 
     expect(await getSettings(app)).toMatchObject({ reminderTime: "07:30" });
   });

@@ -12,7 +12,7 @@ import {
   unlockApp,
 } from "../support/appLock";
 import { buildEntryInput } from "../support/builders";
-import { advanceTimers, createTestUiAdapters, press } from "../support/renderApp";
+import { advanceTimers, createTestUiAdapters, pressControl } from "../support/renderApp";
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
@@ -24,7 +24,7 @@ test("holds the share sheet of an export that finishes behind the lock", async (
     .spyOn(app.fileSystem, "getAvailableBytes")
     .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 2_000, 1e9)));
   const moveFile = jest.spyOn(app.fileSystem, "moveFile");
-  await press("Export a readable copy");
+  await pressControl("Export a readable copy");
 
   await backgroundAppUntil(app, "2027-01-11T13:00:00");
   await advanceTimers(2_000);
@@ -45,7 +45,7 @@ describe("Android's time picker dialog", () => {
       ...createTestUiAdapters(device),
       dateTimePicker: { presentation: "dialog", Component: () => <Text>Native dialog</Text> },
     });
-    await press("Reminder time");
+    await pressControl("Reminder time");
     return app;
   }
 
@@ -86,7 +86,7 @@ test("asks for authentication again when a render error is retried", async () =>
   await act(() => updateSettings(app, { reminderOn: true }));
   await advanceTimers();
 
-  await press("Try again");
+  await pressControl("Try again");
 
   expect(await screen.findByText(LOCKED_TEXT)).toBeOnTheScreen();
   expect(screen.queryByText("Daily reminder", INCLUDE_HIDDEN)).toBeNull();

@@ -7,7 +7,7 @@ import { saveDraft } from "@/services/letters/drafts";
 import { createMediaFiles, launchAsMember, listFiles } from "../support/attachments";
 import { buildDraft } from "../support/builders";
 import { listStoredLetters, sealAndConfirm } from "../support/compose";
-import { press, renderApp, typeText, waitForPathname } from "../support/renderApp";
+import { pressControl, renderApp, typeText, waitForPathname } from "../support/renderApp";
 import { launchServices, type TestContext } from "../support/testDevice";
 
 async function renderDraftWith(device: TestContext, types: AttachmentType[]) {
@@ -18,8 +18,8 @@ async function renderDraftWith(device: TestContext, types: AttachmentType[]) {
 }
 
 async function choosePhotos(): Promise<void> {
-  await press("Add photo");
-  await press("Choose from library");
+  await pressControl("Add photo");
+  await pressControl("Choose from library");
 }
 
 test.each([
@@ -59,9 +59,9 @@ test("points to system settings when the camera is denied", async () => {
   const app = await renderApp({ url: "/compose" });
   jest.spyOn(app.media, "pickPhotos").mockRejectedValue(new AppError("CAMERA_DENIED", "denied"));
 
-  await press("Add photo");
-  await press("Take a photo");
-  await press("Open settings");
+  await pressControl("Add photo");
+  await pressControl("Take a photo");
+  await pressControl("Open settings");
 
   expect(app.system.openSettings).toHaveBeenCalledTimes(1);
 });
@@ -79,8 +79,8 @@ describe.each([
   test("deletes its file after the confirmation", async () => {
     const app = await renderDraftWith(await launchAsMember(), [type]);
 
-    await press(buttonLabel);
-    await press("Remove");
+    await pressControl(buttonLabel);
+    await pressControl("Remove");
 
     expect(screen.getByText("Attachments · 0 of 20")).toBeOnTheScreen();
     expect(listFiles(app, "documents")).toEqual([]);
@@ -89,8 +89,8 @@ describe.each([
   test("keeps its file when the confirmation is cancelled", async () => {
     const app = await renderDraftWith(await launchAsMember(), [type]);
 
-    await press(buttonLabel);
-    await press("Cancel");
+    await pressControl(buttonLabel);
+    await pressControl("Cancel");
 
     expect(listFiles(app, "documents")).toHaveLength(1);
   });
@@ -100,8 +100,8 @@ test("adds a member's video with its duration and size", async () => {
   const app = await renderDraftWith(await launchAsMember(), []);
   await app.media.queueVideo(new Uint8Array(4_000), { durationSec: 75 });
 
-  await press("Add video");
-  await press("Choose from library");
+  await pressControl("Add video");
+  await pressControl("Choose from library");
 
   expect(screen.getByText("1:15 · 4 KB")).toBeOnTheScreen();
 });
@@ -110,7 +110,7 @@ test("shows an error for a file over 200 MB", async () => {
   const app = await renderDraftWith(await launchAsMember(), []);
   await app.documents.queuePick("Big.zip", new Uint8Array(1), { sizeBytes: 214_000_000 });
 
-  await press("Add file");
+  await pressControl("Add file");
 
   expect(screen.getByText("This file is over 200 MB. Choose a smaller one.")).toBeOnTheScreen();
 });
@@ -118,7 +118,7 @@ test("shows an error for a file over 200 MB", async () => {
 test.each(["video", "file"])("opens Membership from the locked %s tile", async (type) => {
   await renderApp({ url: "/compose" });
 
-  await press(`Add ${type}, members only`);
+  await pressControl(`Add ${type}, members only`);
 
   await waitForPathname("/subscribe");
   expect(await screen.findByRole("button", { name: /^Subscribe/ })).toBeOnTheScreen();

@@ -18,7 +18,13 @@ import {
   importZip,
   SEEDED_ZIP,
 } from "../support/backupScreens";
-import { advanceTimers, press, renderApp, setAppState, typeText } from "../support/renderApp";
+import {
+  advanceTimers,
+  pressControl,
+  renderApp,
+  setAppState,
+  typeText,
+} from "../support/renderApp";
 import { launchServices } from "../support/testDevice";
 import { buildZip } from "../support/zipFiles";
 
@@ -60,7 +66,7 @@ describe("export", () => {
     const app = await renderSeededApp("/backup");
     await app.fileSystem.remove(app.fileSystem.getDocumentUri("media/photo-a.jpg"));
 
-    await press("Export to zip");
+    await pressControl("Export to zip");
 
     expect(await screen.findByText(/^1 attachment couldn’t be found/)).toBeOnTheScreen();
   });
@@ -72,10 +78,10 @@ describe("export", () => {
       await new Promise((resolve) => setTimeout(resolve, 1_000));
       return openReader(uri);
     });
-    await press("Export to zip");
+    await pressControl("Export to zip");
     expect(screen.getByRole("progressbar", { name: "Packing your journal" })).toBeOnTheScreen();
 
-    await press("Cancel");
+    await pressControl("Cancel");
     await advanceTimers(2_000);
 
     expect(app.documents.sharedFiles).toEqual([]);
@@ -107,7 +113,7 @@ describe("import", () => {
     const app = await renderApp({ url: "/backup" });
     await importZip(app, SEEDED_ZIP);
 
-    await press("Cancel");
+    await pressControl("Cancel");
 
     expect((await readJournal(app)).letters).toEqual([]);
     expect(await listTemporaryDirectories(app)).toEqual([]);
@@ -139,10 +145,10 @@ describe("import", () => {
     await importZip(app, zip);
 
     await typeText("Recovery key", "7k2m 9qxa 01bd");
-    await press("Unlock backup");
+    await pressControl("Unlock backup");
     expect(await screen.findByText(ERROR_MESSAGES.BACKUP_KEY_WRONG)).toBeOnTheScreen();
     await typeText("Recovery key", "7k2m 9qxa 01bc");
-    await press("Unlock backup");
+    await pressControl("Unlock backup");
     await confirmRestore();
 
     expect((await readJournal(app)).letters).toHaveLength(4);
@@ -153,7 +159,7 @@ describe("Delete all data", () => {
   test("waits for the typed word, and says what stays", async () => {
     await renderSeededApp("/settings");
 
-    await press("Delete all data");
+    await pressControl("Delete all data");
 
     expect(screen.getByText(/Backups stored elsewhere stay.*subscription/)).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Delete everything" })).toBeDisabled();
@@ -163,9 +169,9 @@ describe("Delete all data", () => {
     const app = await renderSeededApp("/settings");
     await app.secureStore.set(SECRET_KEYS.recoveryKey, RECOVERY_KEY);
 
-    await press("Delete all data");
+    await pressControl("Delete all data");
     expect(screen.getByText(RECOVERY_KEY)).toBeOnTheScreen();
-    await press("I’ve saved it");
+    await pressControl("I’ve saved it");
     await confirmDeleteAll();
 
     expect(await app.secureStore.get(SECRET_KEYS.recoveryKey)).toBeNull();
@@ -177,7 +183,7 @@ describe("Delete all data", () => {
     act(() => router.push("/settings"));
     await advanceTimers(2000);
 
-    await press("Delete all data");
+    await pressControl("Delete all data");
     await confirmDeleteAll();
     await setAppState("background");
 
@@ -190,7 +196,7 @@ describe("Delete all data", () => {
     await typeText("Note", "Not saved yet");
     act(() => router.push("/settings"));
 
-    await press("Delete all data");
+    await pressControl("Delete all data");
 
     expect(screen.queryByLabelText("Type DELETE to confirm")).toBeNull();
     expect(screen.getByText("Close what you were writing, then try again.")).toBeOnTheScreen();

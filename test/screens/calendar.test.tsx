@@ -10,7 +10,7 @@ import { buildEntryInput, createSealedLetter } from "../support/builders";
 import {
   advanceTimers,
   createTestUiAdapters,
-  press,
+  pressControl,
   renderApp,
   setAppState,
   waitForPathname,
@@ -36,9 +36,9 @@ describe("month view", () => {
   test("keeps the latest entry's mood on a day when an earlier entry is edited", async () => {
     await renderWithEntries("/calendar", [{ mood: "tired" }, { mood: "joyful" }]);
 
-    await press("Tired, 08:00.");
-    await press("Sad", "radio");
-    await press("Save");
+    await pressControl("Tired, 08:00.");
+    await pressControl("Sad", "radio");
+    await pressControl("Save");
 
     expect(await findButton("Sad, 08:00.")).toBeOnTheScreen();
     expect(
@@ -52,7 +52,7 @@ describe("month view", () => {
       { date: "2027-01-11", note: "Monday walk" },
     ]);
 
-    await press("Saturday, 9 January 2027, Calm, 1 check-in");
+    await pressControl("Saturday, 9 January 2027, Calm, 1 check-in");
 
     expect(await screen.findByText("Saturday soup")).toBeOnTheScreen();
     expect(screen.queryByText("Monday walk")).toBeNull();
@@ -61,11 +61,11 @@ describe("month view", () => {
 
   test("adds a check-in to an empty past day", async () => {
     await renderApp({ url: "/calendar" });
-    await press("Tuesday, 5 January 2027, no check-in");
+    await pressControl("Tuesday, 5 January 2027, no check-in");
 
-    await press("Add a check-in");
-    await press("Hopeful", "radio");
-    await press("Save");
+    await pressControl("Add a check-in");
+    await pressControl("Hopeful", "radio");
+    await pressControl("Save");
 
     expect(await findButton("Tuesday, 5 January 2027, Hopeful, 1 check-in")).toBeSelected();
   });
@@ -75,8 +75,8 @@ describe("month view", () => {
     const id = await createSealedLetter(device, { title: "Race", unlockDate: "2027-01-24" });
     await renderApp({ device, url: "/calendar" });
 
-    await press(/^Sunday, 24 January 2027.*1 letter opens$/);
-    await press("Race, Opens in 13 days");
+    await pressControl(/^Sunday, 24 January 2027.*1 letter opens$/);
+    await pressControl("Race, Opens in 13 days");
 
     await waitForPathname(`/letter/${id}`);
   });
@@ -84,7 +84,7 @@ describe("month view", () => {
   test("steps to the previous month", async () => {
     await renderWithEntries("/calendar", [{ date: "2026-12-31", mood: "angry" }]);
 
-    await press("Previous month");
+    await pressControl("Previous month");
 
     expect(await findButton("Thursday, 31 December 2026, Angry, 1 check-in")).toBeOnTheScreen();
   });
@@ -104,8 +104,8 @@ describe("month view", () => {
 
   test("advances a selection of today at midnight", async () => {
     const app = await renderApp({ url: "/calendar" });
-    await press("Previous month");
-    await press("Next month");
+    await pressControl("Previous month");
+    await pressControl("Next month");
 
     app.clock.advanceDays(1);
     await setAppState("active");
@@ -116,11 +116,11 @@ describe("month view", () => {
   test("jumps to a month of another decade", async () => {
     await renderWithEntries("/calendar", [{ date: "2009-05-17", mood: "joyful" }]);
 
-    await press(/Jump to a month/);
-    await press(/Choose a year/);
-    await press("Previous years");
-    await press("2009");
-    await press("May 2009");
+    await pressControl(/Jump to a month/);
+    await pressControl(/Choose a year/);
+    await pressControl("Previous years");
+    await pressControl("2009");
+    await pressControl("May 2009");
 
     expect(await findButton("Sunday, 17 May 2009, Joyful, 1 check-in")).toBeOnTheScreen();
   });
@@ -128,7 +128,7 @@ describe("month view", () => {
   test("offers a retry when a month fails to load", async () => {
     const app = await renderWithEntries("/calendar", [{ date: "2026-12-31", mood: "angry" }]);
     const readSpy = jest.spyOn(app.database, "read").mockRejectedValue(new Error("SQLITE_IOERR"));
-    await press("Previous month");
+    await pressControl("Previous month");
     readSpy.mockRestore();
 
     const [retryButton] = await screen.findAllByRole("button", { name: "Try again" });
@@ -159,9 +159,9 @@ describe("month view", () => {
     setTimeZone(timeZone);
     await renderApp({ device: createTestDevice(`${date}T01:00:00`), url: "/calendar" });
 
-    await press("New check-in");
-    await press("Calm", "radio");
-    await press("Save");
+    await pressControl("New check-in");
+    await pressControl("Calm", "radio");
+    await pressControl("Save");
 
     const dayNumber = Number(date.slice(-2));
     expect(await findButton(/^Today, Sunday, .*Calm/)).toHaveTextContent(`${dayNumber}😌`);
@@ -176,8 +176,8 @@ describe("year view", () => {
       { date: "2026-07-04", mood: "angry" },
     ]);
 
-    await press("Year", "radio");
-    await press("Previous year");
+    await pressControl("Year", "radio");
+    await pressControl("Previous year");
 
     expect(await screen.findByText("Often with Walk (2), Tea (1)")).toBeOnTheScreen();
     expect(screen.getByText("3 check-ins")).toBeOnTheScreen();
@@ -200,7 +200,7 @@ describe("year view", () => {
       { date: "1936-02-29", mood: "hopeful" },
     ]);
 
-    await press("February 1936, 1 hopeful day");
+    await pressControl("February 1936, 1 hopeful day");
 
     expect(await findButton("Saturday, 29 February 1936, Hopeful, 1 check-in")).toBeOnTheScreen();
   });
@@ -216,7 +216,7 @@ describe("from Home", () => {
   test("On this day opens an earlier year's entry in the calendar", async () => {
     await renderWithEntries("/", [{ date: "2025-01-11", mood: "joyful", note: "First snow" }]);
 
-    await press("Joyful, 2 years ago. First snow");
+    await pressControl("Joyful, 2 years ago. First snow");
 
     expect(await findButton("Saturday, 11 January 2025, Joyful, 1 check-in")).toBeSelected();
   });
@@ -231,9 +231,9 @@ describe("from Home", () => {
   test("the week strip starts a check-in for a day without an entry", async () => {
     await renderWithEntries("/", [{ date: "2027-01-10" }]);
 
-    await press("Friday, 8 January 2027, no check-in");
-    await press("Tired", "radio");
-    await press("Save");
+    await pressControl("Friday, 8 January 2027, no check-in");
+    await pressControl("Tired", "radio");
+    await pressControl("Save");
 
     expect(await findButton("Friday, 8 January 2027, Tired, 1 check-in")).toBeOnTheScreen();
     expect(screen.getByText("You have not checked in yet")).toBeOnTheScreen();

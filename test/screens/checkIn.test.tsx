@@ -9,7 +9,7 @@ import { getLetterCounts, getLetterSummary } from "@/services/letters/readLetter
 import { buildEntryInput, createMediaFile, createSealedLetter } from "../support/builders";
 import {
   advanceTimers,
-  press,
+  pressControl,
   renderApp,
   setAppState,
   typeText,
@@ -29,7 +29,7 @@ function listMediaFiles({ fileSystem }: ServiceContext): Promise<string[]> {
 
 async function openFormFromHome() {
   const app = await renderApp();
-  await press("Check in");
+  await pressControl("Check in");
   return app;
 }
 
@@ -38,15 +38,15 @@ describe("saving", () => {
     const app = await openFormFromHome();
     await app.media.queuePhotos(2);
 
-    await press("Joyful", "radio");
+    await pressControl("Joyful", "radio");
     await typeText("Note", "The soup was a success.");
-    await press("New event");
+    await pressControl("New event");
     await typeText("Event name", "Cooking");
-    await press("Add event");
-    await press("Add photo");
-    await press("Choose from library");
+    await pressControl("Add event");
+    await pressControl("Add photo");
+    await pressControl("Choose from library");
     await screen.findByRole("button", { name: "Remove photo 2" });
-    await press("Save");
+    await pressControl("Save");
     await waitForPathname("/");
 
     expect(await listEntries(app)).toMatchObject([
@@ -63,7 +63,7 @@ describe("saving", () => {
   test("requires a mood", async () => {
     const app = await openFormFromHome();
 
-    await press("Save");
+    await pressControl("Save");
 
     expect(screen.getByText("A check-in needs a mood.")).toBeOnTheScreen();
     expect(await listEntries(app)).toEqual([]);
@@ -71,10 +71,10 @@ describe("saving", () => {
 
   test("refuses a note over 5,000 characters without truncating it", async () => {
     const app = await openFormFromHome();
-    await press("Calm", "radio");
+    await pressControl("Calm", "radio");
     await typeText("Note", "n".repeat(5_001));
 
-    await press("Save");
+    await pressControl("Save");
 
     expect(screen.getByText("5,001 / 5,000")).toBeOnTheScreen();
     expect(await listEntries(app)).toEqual([]);
@@ -83,10 +83,10 @@ describe("saving", () => {
   test("keeps the note on screen when storage is full", async () => {
     const app = await openFormFromHome();
     jest.spyOn(app.fileSystem, "getAvailableBytes").mockResolvedValue(0);
-    await press("Calm", "radio");
+    await pressControl("Calm", "radio");
     await typeText("Note", "Still here");
 
-    await press("Save");
+    await pressControl("Save");
 
     expect(await screen.findByText(/almost out of space/)).toBeOnTheScreen();
     expect(screen.getByLabelText("Note")).toHaveDisplayValue("Still here");
@@ -94,21 +94,21 @@ describe("saving", () => {
 
   test("stores a check-in on a chosen past day", async () => {
     const app = await openFormFromHome();
-    await press("Tired", "radio");
+    await pressControl("Tired", "radio");
 
-    await press("Change day");
+    await pressControl("Change day");
     await typeText("Date", "2026-12-24");
-    await press("Done");
-    await press("Save");
+    await pressControl("Done");
+    await pressControl("Save");
 
     expect(await listEntries(app)).toMatchObject([{ date: "2026-12-24" }]);
   });
 
   test("refuses a future day from a link", async () => {
     const app = await renderApp({ url: "/check-in?date=2027-01-12" });
-    await press("Calm", "radio");
+    await pressControl("Calm", "radio");
 
-    await press("Save");
+    await pressControl("Save");
 
     expect(await screen.findByText(/That day hasn’t come yet/)).toBeOnTheScreen();
     expect(await listEntries(app)).toEqual([]);
@@ -118,24 +118,24 @@ describe("saving", () => {
 describe("a form that stays open past midnight", () => {
   test("saves to the new day when it was unchanged at midnight", async () => {
     const app = await renderApp({ device: createTestDevice("2027-01-11T23:50:00") });
-    await press("Check in");
+    await pressControl("Check in");
     app.clock.setTime("2027-01-12T08:00:00");
     await setAppState("active");
 
-    await press("Calm", "radio");
-    await press("Save");
+    await pressControl("Calm", "radio");
+    await pressControl("Save");
 
     expect(await listEntries(app)).toMatchObject([{ date: "2027-01-12" }]);
   });
 
   test("saves to the day of its first edit", async () => {
     const app = await renderApp({ device: createTestDevice("2027-01-11T23:50:00") });
-    await press("Check in");
-    await press("Calm", "radio");
+    await pressControl("Check in");
+    await pressControl("Calm", "radio");
     app.clock.setTime("2027-01-12T00:10:00");
     await setAppState("active");
 
-    await press("Save");
+    await pressControl("Save");
 
     expect(await listEntries(app)).toMatchObject([{ date: "2027-01-11" }]);
   });
@@ -144,11 +144,11 @@ describe("a form that stays open past midnight", () => {
 describe("events", () => {
   test("includes a name that was typed but not added", async () => {
     const app = await openFormFromHome();
-    await press("Calm", "radio");
-    await press("New event");
+    await pressControl("Calm", "radio");
+    await pressControl("New event");
     await typeText("Event name", "Swim");
 
-    await press("Save");
+    await pressControl("Save");
 
     expect(await listEntries(app)).toMatchObject([{ tags: [{ name: "Swim" }] }]);
   });
@@ -158,9 +158,9 @@ describe("events", () => {
     await saveEntry(device, buildEntryInput({ tagNames: ["Café"] }));
     await renderApp({ device, url: "/check-in" });
 
-    await press("New event");
+    await pressControl("New event");
     await typeText("Event name", " CAFÉ ");
-    await press("Add event");
+    await pressControl("Add event");
 
     expect(screen.getAllByRole("checkbox")).toHaveLength(1);
     expect(screen.getByRole("checkbox", { name: "Café" })).toBeChecked();
@@ -168,10 +168,10 @@ describe("events", () => {
 
   test("refuses a name over 30 characters beside its field", async () => {
     await openFormFromHome();
-    await press("New event");
+    await pressControl("New event");
     await typeText("Event name", "e".repeat(31));
 
-    await press("Add event");
+    await pressControl("Add event");
 
     expect(screen.getByText("Keep the event name to 30 characters.")).toBeOnTheScreen();
     expect(screen.queryByRole("checkbox")).toBeNull();
@@ -185,14 +185,14 @@ describe("unlocked letters", () => {
     await createSealedLetter(device, { title: "Second", kind: "mood", unlockMood: "sad" });
     device.clock.advanceDays(2);
     const app = await renderApp({ device });
-    await press("Check in");
-    await press("Sad", "radio");
+    await pressControl("Check in");
+    await pressControl("Sad", "radio");
 
-    await press("Save");
+    await pressControl("Save");
     expect(await screen.findByText("2 letters have opened")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "First, from 2 days ago" })).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Second, from 2 days ago" })).toBeOnTheScreen();
-    await press("Later");
+    await pressControl("Later");
 
     await waitForPathname("/");
     expect(await getLetterCounts(app)).toMatchObject({ unlocked: 2, read: 0 });
@@ -204,10 +204,10 @@ describe("unlocked letters", () => {
     device.clock.advanceDays(2);
     await saveEntry(device, buildEntryInput({ id: "entry", mood: "calm" }));
     await renderApp({ device, url: "/check-in?id=entry" });
-    await press("Sad", "radio");
-    await press("Save");
+    await pressControl("Sad", "radio");
+    await pressControl("Save");
 
-    await press("Read now");
+    await pressControl("Read now");
 
     await waitForPathname(`/letter/${letterId}`);
     expect(screen.queryByText("Discard your changes?")).toBeNull();
@@ -218,7 +218,7 @@ describe("leaving", () => {
   test("closes an unchanged form without a confirmation", async () => {
     await openFormFromHome();
 
-    await press("Close");
+    await pressControl("Close");
 
     expect(screen).toHavePathname("/");
   });
@@ -228,7 +228,7 @@ describe("leaving", () => {
     await typeText("Note", "Half a thought");
 
     act(() => router.back());
-    await press("Keep editing");
+    await pressControl("Keep editing");
 
     expect(screen).toHavePathname("/check-in");
     expect(screen.getByLabelText("Note")).toHaveDisplayValue("Half a thought");
@@ -238,7 +238,7 @@ describe("leaving", () => {
     await renderApp({ url: "/check-in" });
     await typeText("Note", "Half a thought");
 
-    await press("Close");
+    await pressControl("Close");
 
     expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
   });
@@ -249,14 +249,14 @@ describe("leaving", () => {
     await saveEntry(device, buildEntryInput({ mood: "calm", photos: [storedPhoto] }));
     const app = await renderApp({ device, url: "/timeline" });
     await app.media.queuePhotos(1);
-    await press(/^Calm, /);
-    await press("Add photo");
-    await press("Choose from library");
+    await pressControl(/^Calm, /);
+    await pressControl("Add photo");
+    await pressControl("Choose from library");
     await screen.findByRole("button", { name: "Remove photo 2" });
-    await press("Remove photo 1");
+    await pressControl("Remove photo 1");
 
-    await press("Close");
-    await press("Discard");
+    await pressControl("Close");
+    await pressControl("Discard");
     await waitForPathname("/timeline");
     await advanceTimers();
 
@@ -273,7 +273,7 @@ describe("editing", () => {
     const app = await renderApp({ device, url: "/check-in?id=entry" });
 
     await typeText("Note", "Landed");
-    await press("Save");
+    await pressControl("Save");
 
     expect(await getEntry(app, "entry")).toMatchObject({ date: "2027-01-01", note: "Landed" });
   });
@@ -284,10 +284,10 @@ describe("editing", () => {
     device.clock.advanceDays(2);
     await saveEntry(device, buildEntryInput({ mood: "calm" }));
     const app = await renderApp({ device, url: "/timeline" });
-    await press(/^Calm, /);
+    await pressControl(/^Calm, /);
 
-    await press("Delete check-in");
-    await press("Delete");
+    await pressControl("Delete check-in");
+    await pressControl("Delete");
 
     expect(await screen.findByText("Your days will gather here")).toBeOnTheScreen();
     expect(await getLetterSummary(app, letterId)).toMatchObject({ state: "unlocked" });
@@ -298,8 +298,8 @@ describe("editing", () => {
     await saveEntry(device, buildEntryInput({ id: "entry" }));
     const app = await renderApp({ device, url: "/check-in?id=entry" });
 
-    await press("Delete check-in");
-    await press("Cancel");
+    await pressControl("Delete check-in");
+    await pressControl("Cancel");
 
     expect(await getEntry(app, "entry")).not.toBeNull();
   });

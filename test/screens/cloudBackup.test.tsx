@@ -14,7 +14,13 @@ import {
   listDriveFiles,
   RECOVERY_KEY,
 } from "../support/cloud/connectedTargets";
-import { advanceTimers, press, renderApp, setAppState, typeText } from "../support/renderApp";
+import {
+  advanceTimers,
+  pressControl,
+  renderApp,
+  setAppState,
+  typeText,
+} from "../support/renderApp";
 import { launchServices, type TestDevice } from "../support/testDevice";
 
 const KEY_PATTERN = /^(\w{4}-){6}\w{4}$/;
@@ -30,18 +36,18 @@ async function renderWithLetter() {
 }
 
 async function connectWebDav(): Promise<void> {
-  await press("WebDAV server");
+  await pressControl("WebDAV server");
   await typeText("Server URL", TEST_WEBDAV_LOGIN.url);
   await typeText("Username", TEST_WEBDAV_LOGIN.username);
   await typeText("Password", TEST_WEBDAV_LOGIN.password);
-  await press("Test connection");
+  await pressControl("Test connection");
 }
 
 /** Chooses encryption and reads the key from the screen, as a user does. */
 async function saveRecoveryKey(): Promise<string> {
-  await press("Encrypt backups");
+  await pressControl("Encrypt backups");
   const recoveryKey = String((await screen.findByText(KEY_PATTERN)).props.children);
-  await press("I’ve saved it");
+  await pressControl("I’ve saved it");
   return recoveryKey;
 }
 
@@ -52,17 +58,17 @@ test("an encrypted WebDAV backup restores on a new phone with the saved key", as
   await connectWebDav();
   const recoveryKey = await saveRecoveryKey();
   await typeText(ENDING_LABEL, recoveryKey.slice(-4).toLowerCase());
-  await press("Turn on encryption");
+  await pressControl("Turn on encryption");
   await screen.findByText("Last backup today at 12:00", {}, { timeout: 60_000 });
   const journal = await readJournal(oldPhone);
   oldPhone.unmount();
 
   const newPhone = await renderBackupScreen(createNewPhone(device));
   await connectWebDav();
-  await press("Choose one to restore");
-  await press("11 Jan 2027, 12:00");
+  await pressControl("Choose one to restore");
+  await pressControl("11 Jan 2027, 12:00");
   await typeText("Recovery key", recoveryKey.toLowerCase().replaceAll("-", " "));
-  await press("Unlock backup");
+  await pressControl("Unlock backup");
   await confirmRestore();
 
   expect(await readJournal(newPhone)).toEqual(journal);
@@ -71,9 +77,9 @@ test("an encrypted WebDAV backup restores on a new phone with the saved key", as
 describe("encryption", () => {
   test("uploads nothing when the choice is closed", async () => {
     const app = await renderWithLetter();
-    await press("Cloud drive", "switch");
+    await pressControl("Cloud drive", "switch");
 
-    await press("Close");
+    await pressControl("Close");
     await advanceTimers(60_000);
 
     expect(screen.getByText("Choose this to start backing up")).toBeOnTheScreen();
@@ -82,22 +88,22 @@ describe("encryption", () => {
 
   test("declining names who can read the backups, then backs up", async () => {
     await renderWithLetter();
-    await press("Cloud drive", "switch");
+    await pressControl("Cloud drive", "switch");
 
-    await press("Continue without encryption");
+    await pressControl("Continue without encryption");
     expect(screen.getByText(/^Apple, and anyone who can sign in/)).toBeOnTheScreen();
-    await press("Don’t encrypt");
+    await pressControl("Don’t encrypt");
 
     expect(await screen.findByText("Handed to iCloud today at 12:00")).toBeOnTheScreen();
   });
 
   test("stores no key until the user shows that they saved it", async () => {
     const app = await renderWithLetter();
-    await press("Cloud drive", "switch");
+    await pressControl("Cloud drive", "switch");
     await saveRecoveryKey();
 
     await typeText(ENDING_LABEL, "????");
-    await press("Turn on encryption");
+    await pressControl("Turn on encryption");
 
     expect(screen.getByText(/^That doesn’t match/)).toBeOnTheScreen();
     expect(await app.secureStore.get(SECRET_KEYS.recoveryKey)).toBeNull();
@@ -106,8 +112,8 @@ describe("encryption", () => {
   test("shows the key again, and shares a copy", async () => {
     const app = await renderBackupScreen(await launchWithTarget("icloud", RECOVERY_KEY));
 
-    await press("Encryption");
-    await press("Save a copy");
+    await pressControl("Encryption");
+    await pressControl("Save a copy");
 
     expect(screen.getByText(RECOVERY_KEY)).toBeOnTheScreen();
     expect(Buffer.from(app.documents.sharedFiles[0]?.bytes ?? []).toString()).toContain(
@@ -128,7 +134,7 @@ describe("encryption", () => {
     await device.secureStore.remove(SECRET_KEYS.recoveryKey);
     await renderBackupScreen(device);
 
-    await press("Encryption");
+    await pressControl("Encryption");
 
     expect(screen.getByText(/^The key on this phone can’t be read/)).toBeOnTheScreen();
   });
@@ -140,7 +146,7 @@ describe("targets", () => {
     jest.spyOn(device.cloudDrive, "connect").mockRejectedValue(SIGNED_OUT);
     await renderBackupScreen(device);
 
-    await press("Cloud drive", "switch");
+    await pressControl("Cloud drive", "switch");
 
     expect(await screen.findByText(ERROR_MESSAGES.ICLOUD_SIGNED_OUT)).toBeOnTheScreen();
     expect(screen.getByRole("switch", { name: "Cloud drive" })).not.toBeChecked();
@@ -149,7 +155,7 @@ describe("targets", () => {
   test("Back up now uploads a version", async () => {
     const app = await renderBackupScreen(await launchWithTarget("icloud"));
 
-    await press("Back up now to iCloud Drive");
+    await pressControl("Back up now to iCloud Drive");
 
     expect(await screen.findByText(/It uploads in the background/)).toBeOnTheScreen();
     expect(listDriveFiles(app)).toHaveLength(1);
@@ -186,9 +192,9 @@ describe("targets", () => {
     await renderBackupScreen(device);
     jest.spyOn(device.cloudDrive.directory, "list").mockRejectedValueOnce(SIGNED_OUT);
 
-    await press("Restore from iCloud Drive");
+    await pressControl("Restore from iCloud Drive");
     expect(await screen.findByText(ERROR_MESSAGES.ICLOUD_SIGNED_OUT)).toBeOnTheScreen();
-    await press("Try again");
+    await pressControl("Try again");
 
     expect(await screen.findByText("No backups here yet")).toBeOnTheScreen();
   });
@@ -209,10 +215,10 @@ describe("targets", () => {
   test("the WebDAV form shows each field's error and sends nothing", async () => {
     const app = await renderWithLetter();
     const request = jest.spyOn(app.http, "request");
-    await press("WebDAV server");
+    await pressControl("WebDAV server");
     await typeText("Server URL", "http://dav.example.test");
 
-    await press("Test connection");
+    await pressControl("Test connection");
 
     expect(screen.getByText(ERROR_MESSAGES.WEBDAV_URL_INSECURE)).toBeOnTheScreen();
     expect(screen.getByText(ERROR_MESSAGES.WEBDAV_USERNAME_REQUIRED)).toBeOnTheScreen();
@@ -222,22 +228,22 @@ describe("targets", () => {
 
   test("the WebDAV form keeps typed text when it is closed", async () => {
     await renderWithLetter();
-    await press("WebDAV server");
+    await pressControl("WebDAV server");
     await typeText("Server URL", "dav.example.test");
 
-    await press("Close");
+    await pressControl("Close");
     await advanceTimers(1_000);
-    await press("WebDAV server");
+    await pressControl("WebDAV server");
 
     expect(screen.getByLabelText("Server URL")).toHaveDisplayValue("dav.example.test");
   });
 
   test("Remove server forgets the server after a confirmation", async () => {
     const app = await renderBackupScreen(await launchWithTarget("webdav"));
-    await press("WebDAV server");
+    await pressControl("WebDAV server");
 
-    await press("Remove server");
-    await press("Remove");
+    await pressControl("Remove server");
+    await pressControl("Remove");
 
     expect(await getTargetState(app, "webdav")).toMatchObject({
       isEnabled: false,

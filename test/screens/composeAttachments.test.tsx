@@ -3,11 +3,11 @@ import { screen } from "expo-router/testing-library";
 import { getDraft } from "@/services/letters/drafts";
 
 import { renderDraft } from "../support/compose";
-import { press } from "../support/renderApp";
+import { pressControl } from "../support/renderApp";
 
 async function choosePhotos(): Promise<void> {
-  await press("Add photo");
-  await press("Choose from library");
+  await pressControl("Add photo");
+  await pressControl("Choose from library");
 }
 
 /** Starts an addition whose picker never returns. */
@@ -35,7 +35,7 @@ test("disables Seal while an attachment is being added", async () => {
 test("asks before leaving while an attachment is being added", async () => {
   await renderBusyDraft();
 
-  await press("Close");
+  await pressControl("Close");
 
   expect(screen.getByText("Leave without the attachment?")).toBeOnTheScreen();
 });

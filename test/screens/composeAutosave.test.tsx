@@ -9,7 +9,7 @@ import { AUTOSAVE_WAIT_MS, listStoredLetters, renderDraft } from "../support/com
 import {
   advanceTimers,
   createTestUiAdapters,
-  press,
+  pressControl,
   renderApp,
   setAppState,
   typeText,
@@ -86,7 +86,7 @@ describe("leaving", () => {
   test("makes no draft when the form is untouched", async () => {
     const app = await renderApp({ url: "/compose" });
 
-    await press("Close");
+    await pressControl("Close");
 
     await waitForPathname("/");
     expect(await listStoredLetters(app)).toEqual([]);
@@ -94,9 +94,9 @@ describe("leaving", () => {
 
   test("makes no draft when only the kind was changed", async () => {
     const app = await renderApp({ url: "/compose" });
-    await press("Mood", "radio");
+    await pressControl("Mood", "radio");
 
-    await press("Close");
+    await pressControl("Close");
 
     await waitForPathname("/");
     expect(await listStoredLetters(app)).toEqual([]);
@@ -121,7 +121,7 @@ describe("leaving", () => {
     const app = await renderApp({ device, uiAdapters, url: "/compose?id=draft-1" });
     await typeText("Title", "New title");
 
-    await press("Close");
+    await pressControl("Close");
 
     await waitForPathname("/");
     expect(await listStoredLetters(app)).toMatchObject([
@@ -146,7 +146,7 @@ describe("Save draft", () => {
     const app = await renderApp({ url: "/compose" });
     await typeText("Title", "Thirty");
 
-    await press("Save draft");
+    await pressControl("Save draft");
 
     await waitForPathname("/letters");
     expect(await listStoredLetters(app)).toMatchObject([{ title: "Thirty", state: "draft" }]);
@@ -155,7 +155,7 @@ describe("Save draft", () => {
   test("asks for some text when the form is blank", async () => {
     const app = await renderApp({ url: "/compose" });
 
-    await press("Save draft");
+    await pressControl("Save draft");
 
     expect(screen.getByText("Write something first, then save it.")).toBeOnTheScreen();
     expect(await listStoredLetters(app)).toEqual([]);
@@ -181,18 +181,18 @@ describe("low storage", () => {
   test("stays in the form when the writer declines to discard", async () => {
     await renderUnsavedDraft();
 
-    await press("Close");
-    await press("Keep writing");
+    await pressControl("Close");
+    await pressControl("Keep writing");
 
     expect(screen).toHavePathname("/compose");
   });
 
   test("keeps the stored draft when the writer discards the changes", async () => {
     const { app, getAvailableBytes } = await renderUnsavedDraft();
-    await press("Close");
+    await pressControl("Close");
     getAvailableBytes.mockRestore();
 
-    await press("Discard changes");
+    await pressControl("Discard changes");
 
     await waitForPathname("/");
     expect(await listStoredLetters(app)).toMatchObject([{ body: "<p>Old</p>" }]);
@@ -202,7 +202,7 @@ describe("low storage", () => {
     const { app, getAvailableBytes } = await renderUnsavedDraft();
     getAvailableBytes.mockRestore();
 
-    await press("Save draft");
+    await pressControl("Save draft");
 
     expect(await listStoredLetters(app)).toMatchObject([{ body: "<p>New</p>" }]);
   });
@@ -213,8 +213,8 @@ describe("Delete draft", () => {
     const app = await renderDraft();
     await typeText("Letter body", "Unsaved");
 
-    await press("Delete draft");
-    await press("Delete");
+    await pressControl("Delete draft");
+    await pressControl("Delete");
     await advanceTimers(AUTOSAVE_WAIT_MS);
 
     expect(await listStoredLetters(app)).toEqual([]);
@@ -223,8 +223,8 @@ describe("Delete draft", () => {
   test("keeps the draft when the confirmation is cancelled", async () => {
     const app = await renderDraft();
 
-    await press("Delete draft");
-    await press("Cancel");
+    await pressControl("Delete draft");
+    await pressControl("Cancel");
 
     expect(await listStoredLetters(app)).toHaveLength(1);
   });

@@ -9,9 +9,9 @@ import {
   renderDraft,
   sealAndConfirm,
 } from "../support/compose";
-import { advanceTimers, press, renderApp, typeText } from "../support/renderApp";
+import { advanceTimers, pressControl, renderApp, typeText } from "../support/renderApp";
 
-async function navigate(performNavigation: () => void): Promise<void> {
+async function navigateAndWait(performNavigation: () => void): Promise<void> {
   act(performNavigation);
   await advanceTimers();
 }
@@ -21,16 +21,16 @@ describe("a draft that is open in two forms", () => {
 
   /** A notification tap pushes Review, with its own drawer, above the first form. */
   async function openSecondForm() {
-    await navigate(() => router.push("/review"));
-    await navigate(() => router.push("/compose?id=draft-1"));
+    await navigateAndWait(() => router.push("/review"));
+    await navigateAndWait(() => router.push("/compose?id=draft-1"));
   }
 
   test("shows the second form's text in the first form", async () => {
     await renderDraft(draft);
-    await navigate(() => router.push("/compose?id=draft-1"));
+    await navigateAndWait(() => router.push("/compose?id=draft-1"));
     await typeText("Letter body", "Newer");
 
-    await press("Close");
+    await pressControl("Close");
 
     expect(await screen.findByLabelText("Letter body")).toHaveDisplayValue("Newer");
   });
@@ -39,7 +39,7 @@ describe("a draft that is open in two forms", () => {
     await renderDraft(draft);
     await typeText("Letter body", "Pending");
 
-    await navigate(() => router.push("/compose?id=draft-1"));
+    await navigateAndWait(() => router.push("/compose?id=draft-1"));
 
     expect(await screen.findByLabelText("Letter body")).toHaveDisplayValue("Pending");
   });
@@ -57,9 +57,9 @@ describe("a draft that is open in two forms", () => {
     await renderDraft(draft);
     await openSecondForm();
     await sealAndConfirm();
-    await press("Skip");
+    await pressControl("Skip");
 
-    await navigate(() => router.dismiss());
+    await navigateAndWait(() => router.dismiss());
 
     expect(screen).toHavePathname("/letter/draft-1");
   });
@@ -67,10 +67,10 @@ describe("a draft that is open in two forms", () => {
   test("goes back to the missing-letter screen after the second form deletes it", async () => {
     await renderDraft(draft);
     await openSecondForm();
-    await press("Delete draft");
-    await press("Delete");
+    await pressControl("Delete draft");
+    await pressControl("Delete");
 
-    await navigate(() => router.dismiss());
+    await navigateAndWait(() => router.dismiss());
 
     expect(await screen.findByText("This letter is no longer here")).toBeOnTheScreen();
   });
@@ -92,22 +92,22 @@ test("saves a keystroke in transit when another screen opens above the form", as
   app.editor.shouldDelayEvents = true;
   await typeText("Letter body", "Last word");
 
-  await navigate(() => router.push("/review"));
+  await navigateAndWait(() => router.push("/review"));
 
   expect(await listStoredLetters(app)).toMatchObject([{ body: "<p>Last word</p>" }]);
 });
 
 test("can be closed after sealing when a check-in below it refuses to close", async () => {
   await renderApp({ url: "/check-in" });
-  await press("Calm", "radio");
-  await navigate(() => router.push("/compose"));
+  await pressControl("Calm", "radio");
+  await navigateAndWait(() => router.push("/compose"));
   await typeText("Title", "Thirty");
-  await press("Tomorrow");
+  await pressControl("Tomorrow");
   await sealAndConfirm();
-  await press("Skip");
-  await press("Keep editing");
+  await pressControl("Skip");
+  await pressControl("Keep editing");
 
-  await press("Close");
+  await pressControl("Close");
 
   expect(screen).toHavePathname("/check-in");
 });

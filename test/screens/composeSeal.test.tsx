@@ -4,7 +4,13 @@ import { saveDraft } from "@/services/letters/drafts";
 
 import { buildDraft, createSealedLetter } from "../support/builders";
 import { listStoredLetters, renderDraft, sealAndConfirm } from "../support/compose";
-import { advanceTimers, press, renderApp, typeText, waitForPathname } from "../support/renderApp";
+import {
+  advanceTimers,
+  pressControl,
+  renderApp,
+  typeText,
+  waitForPathname,
+} from "../support/renderApp";
 import { launchServices } from "../support/testDevice";
 
 const SEALING_ANIMATION_WAIT_MS = 3000;
@@ -16,7 +22,7 @@ describe("conditions", () => {
     ["1 year", "2028-01-11"],
   ])("seals with the preset %s on 2027-01-11 until %s", async (preset, unlockDate) => {
     const app = await renderDraft();
-    await press(preset);
+    await pressControl(preset);
 
     await sealAndConfirm();
 
@@ -26,9 +32,9 @@ describe("conditions", () => {
   test("shows the date chosen in the picker", async () => {
     await renderDraft();
 
-    await press("Opening day: Choose a day");
+    await pressControl("Opening day: Choose a day");
     await typeText("Date", "2027-06-02");
-    await press("Done");
+    await pressControl("Done");
 
     expect(screen.getByText("Wednesday, 2 June 2027")).toBeOnTheScreen();
     expect(screen.getByText("142 days from today")).toBeOnTheScreen();
@@ -36,8 +42,8 @@ describe("conditions", () => {
 
   test("seals a mood letter without the date chosen earlier", async () => {
     const app = await renderDraft({ unlockDate: "2027-06-02" });
-    await press("Mood", "radio");
-    await press("Calm", "radio");
+    await pressControl("Mood", "radio");
+    await pressControl("Calm", "radio");
 
     await sealAndConfirm();
 
@@ -48,7 +54,7 @@ describe("conditions", () => {
 
   test("seals an event letter with its goal", async () => {
     const app = await renderDraft();
-    await press("Event", "radio");
+    await pressControl("Event", "radio");
     await typeText("Your goal", "Submit the thesis");
 
     await sealAndConfirm();
@@ -77,7 +83,7 @@ describe("validation", () => {
   ])("blocks Seal for invalid draft %# and says why", async (draft, expectedMessage) => {
     await renderDraft(draft);
 
-    await press("Seal");
+    await pressControl("Seal");
 
     expect(screen.getByRole("alert")).toHaveTextContent(expectedMessage);
     expect(screen.queryByText("Seal this letter?")).toBeNull();
@@ -91,10 +97,10 @@ describe("validation", () => {
 
   test("keeps the draft when midnight passes while the confirmation is open", async () => {
     const app = await renderDraft({ unlockDate: "2027-01-12" });
-    await press("Seal");
+    await pressControl("Seal");
 
     app.clock.setTime("2027-01-12T00:00:00");
-    await press("Seal letter");
+    await pressControl("Seal letter");
 
     expect(screen.getByRole("alert")).toHaveTextContent(/That day has already come/);
     expect(await listStoredLetters(app)).toMatchObject([{ state: "draft" }]);
@@ -117,8 +123,8 @@ describe("sealing", () => {
   test("keeps the draft when the confirmation is declined", async () => {
     const app = await renderDraft({ unlockDate: "2027-06-02" });
 
-    await press("Seal");
-    await press("Keep writing");
+    await pressControl("Seal");
+    await pressControl("Keep writing");
 
     expect(await listStoredLetters(app)).toMatchObject([{ state: "draft" }]);
   });
@@ -168,7 +174,7 @@ describe("sealing", () => {
     const app = await renderDraft({ kind, unlockDate: "2027-06-02", goalText: "Run" });
 
     await sealAndConfirm();
-    await press("Skip");
+    await pressControl("Skip");
 
     expect(app.notifications.state.permission).toBe(expected);
   });
@@ -188,10 +194,10 @@ test("shows the sealed letter in Letters although the Draft filter was set", asy
   const device = await launchServices();
   await saveDraft(device, buildDraft({ title: "Thirty", unlockDate: "2030-01-01" }));
   await renderApp({ device, url: "/letters?state=draft" });
-  await press("Thirty, Draft");
+  await pressControl("Thirty, Draft");
 
   await sealAndConfirm();
-  await press("Skip");
+  await pressControl("Skip");
 
   expect(await screen.findByRole("button", { name: /^Thirty, Opens on/ })).toBeOnTheScreen();
 });

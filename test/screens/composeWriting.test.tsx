@@ -8,7 +8,7 @@ import { unlockDueLetters } from "@/services/letters/unlockLetters";
 import { createSealedLetter } from "../support/builders";
 import { registerCleanup } from "../support/cleanup";
 import { listStoredLetters, renderDraft } from "../support/compose";
-import { createTestUiAdapters, press, renderApp, typeText } from "../support/renderApp";
+import { createTestUiAdapters, pressControl, renderApp, typeText } from "../support/renderApp";
 import { createTestDevice, launchServices } from "../support/testDevice";
 
 describe("toolbar", () => {
@@ -23,7 +23,7 @@ describe("toolbar", () => {
   ])("sends the %s button's format to the editor", async (label, format) => {
     const app = await renderApp({ url: "/compose" });
 
-    await press(label);
+    await pressControl(label);
 
     expect(app.editor.commands.at(-1)).toEqual({ type: "toggleFormat", format });
   });
@@ -65,7 +65,7 @@ describe("toolbar", () => {
       const app = await renderApp({ url: "/compose" });
       await typeText("Letter body", "Dear me");
 
-      await press("Undo");
+      await pressControl("Undo");
 
       expect(app.editor.commands.at(-1)).toEqual({ type: "undo" });
     });
@@ -74,7 +74,7 @@ describe("toolbar", () => {
       const app = await renderApp({ url: "/compose" });
       await typeText("Letter body", "Dear me");
 
-      await press("Hide keyboard");
+      await pressControl("Hide keyboard");
 
       expect(app.editor.commands.at(-1)).toEqual({ type: "blur" });
     });
@@ -132,7 +132,7 @@ describe("prompts", () => {
   ])("offers the %s kind %j", async (kindName, prompt) => {
     await renderApp({ url: "/compose" });
 
-    await press(kindName, "radio");
+    await pressControl(kindName, "radio");
 
     expect(screen.getByRole("button", { name: `Start with: ${prompt}` })).toBeOnTheScreen();
   });
@@ -140,7 +140,7 @@ describe("prompts", () => {
   test("starts the body with the chosen prompt", async () => {
     await renderApp({ url: "/compose" });
 
-    await press("Start with: What does today look like?");
+    await pressControl("Start with: What does today look like?");
 
     expect(screen.getByLabelText("Letter body")).toHaveDisplayValue("What does today look like?");
   });
@@ -174,7 +174,7 @@ describe("Write back", () => {
     const { id, app } = await renderReply();
     await typeText("Title", "Thirty-one");
 
-    await press("Save draft");
+    await pressControl("Save draft");
 
     expect((await listStoredLetters(app))[1]).toMatchObject({ title: "Thirty-one", replyToId: id });
   });

@@ -1,24 +1,24 @@
 import { screen } from "expo-router/testing-library";
 
 import { buildDaylioCsv, importCsv } from "../support/daylioFiles";
-import { advanceTimers, press, renderApp, waitForPathname } from "../support/renderApp";
+import { advanceTimers, pressControl, renderApp, waitForPathname } from "../support/renderApp";
 import { listStoredEntries } from "../support/storedEntries";
 import { launchServices, type TestDevice } from "../support/testDevice";
 
 async function chooseFile(csv: string, device?: TestDevice) {
   const app = await renderApp({ url: "/import", ...(device && { device }) });
   await app.documents.queuePick("daylio_export.csv", Buffer.from(csv));
-  await press("Choose CSV file");
+  await pressControl("Choose CSV file");
   return app;
 }
 
 test("imports a file and shows its entries in the Timeline", async () => {
   await chooseFile(buildDaylioCsv(["2020-05-30,6:50 pm,rad,friends,,Fireworks"]));
-  await press("Match moods");
-  await press("Import 1 check-in");
+  await pressControl("Match moods");
+  await pressControl("Import 1 check-in");
   expect(await screen.findByText("1 check-in added")).toBeOnTheScreen();
 
-  await press("Open Timeline");
+  await pressControl("Open Timeline");
 
   await waitForPathname("/timeline");
   expect(await screen.findByText("Fireworks")).toBeOnTheScreen();
@@ -37,12 +37,12 @@ test("lists a skipped row by its physical line before anything is saved", async 
 
 test("imports a custom mood once it has been matched", async () => {
   const app = await chooseFile(buildDaylioCsv(["2020-05-30,18:50,müde,,,"]));
-  await press("Match moods");
+  await pressControl("Match moods");
   expect(screen.getByRole("button", { name: "Import 1 check-in" })).toBeDisabled();
 
-  await press("müde, 1 check-in: Choose");
-  await press("Tired", "radio");
-  await press("Import 1 check-in");
+  await pressControl("müde, 1 check-in: Choose");
+  await pressControl("Tired", "radio");
+  await pressControl("Import 1 check-in");
 
   await screen.findByText("1 check-in added");
   expect(await listStoredEntries(app)).toMatchObject([{ mood: "tired" }]);
@@ -68,7 +68,7 @@ test("names the missing column of a 2018 export", async () => {
 test("shows no error when the picker is cancelled", async () => {
   await renderApp({ url: "/import" });
 
-  await press("Choose CSV file");
+  await pressControl("Choose CSV file");
 
   expect(screen.getByRole("button", { name: "Choose CSV file" })).toBeEnabled();
   expect(screen.queryByText("Nothing was imported")).toBeNull();
@@ -76,25 +76,25 @@ test("shows no error when the picker is cancelled", async () => {
 
 test("stays on the moods, with the reason, when the phone is full", async () => {
   const app = await chooseFile(buildDaylioCsv(["2020-05-30,18:50,rad,,,"]));
-  await press("Match moods");
+  await pressControl("Match moods");
   jest.spyOn(app.fileSystem, "getAvailableBytes").mockResolvedValue(0);
 
-  await press("Import 1 check-in");
+  await pressControl("Import 1 check-in");
 
   expect(await screen.findByText(/out of space/)).toBeOnTheScreen();
-  await press("OK");
+  await pressControl("OK");
   expect(screen.getByRole("button", { name: "Import 1 check-in" })).toBeEnabled();
 });
 
 test("Cancel during the import saves nothing and returns to the moods", async () => {
   const app = await chooseFile(buildDaylioCsv(["2020-05-30,18:50,rad,,,"]));
-  await press("Match moods");
+  await pressControl("Match moods");
   jest
     .spyOn(app.fileSystem, "getAvailableBytes")
     .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 2_000, 1e9)));
-  await press("Import 1 check-in");
+  await pressControl("Import 1 check-in");
 
-  await press("Cancel");
+  await pressControl("Cancel");
   await advanceTimers(2_000);
 
   expect(await screen.findByRole("button", { name: "Import 1 check-in" })).toBeEnabled();
@@ -103,13 +103,13 @@ test("Cancel during the import saves nothing and returns to the moods", async ()
 
 test("Back returns to the preview, then asks before it discards the matched moods", async () => {
   await chooseFile(buildDaylioCsv(["2020-05-30,18:50,müde,,,"]));
-  await press("Match moods");
-  await press(/^müde/);
-  await press("Tired", "radio");
+  await pressControl("Match moods");
+  await pressControl(/^müde/);
+  await pressControl("Tired", "radio");
 
-  await press("Back");
+  await pressControl("Back");
   expect(await screen.findByText("1 new check-in")).toBeOnTheScreen();
-  await press("Back");
+  await pressControl("Back");
 
   expect(await screen.findByText("Leave without importing?")).toBeOnTheScreen();
 });

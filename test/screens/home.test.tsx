@@ -4,7 +4,7 @@ import { writeTargetState } from "@/database/backupTargetRepository";
 import { createTargetState } from "@/domain/cloud/targetState";
 import type { LetterRecord } from "@/domain/letter";
 
-import { press, renderApp, waitForPathname } from "../support/renderApp";
+import { pressControl, renderApp, waitForPathname } from "../support/renderApp";
 import { launchWithLetters } from "../support/storedLetters";
 
 async function renderHome(letters: Partial<LetterRecord>[]) {
@@ -76,9 +76,9 @@ test.each<[string, Partial<LetterRecord>[]]>([
 test("updates the counts after the featured letter is read", async () => {
   await renderHome([{ state: "unlocked" }]);
 
-  await press(/^Ready to open:/);
-  await press("Skip");
-  await press("Back");
+  await pressControl(/^Ready to open:/);
+  await pressControl("Skip");
+  await pressControl("Back");
 
   expect(await screen.findByRole("button", { name: "0 unlocked, unread" })).toBeOnTheScreen();
 });
@@ -86,7 +86,7 @@ test("updates the counts after the featured letter is read", async () => {
 test("opens Letters with the Sealed filter from the sealed count", async () => {
   await renderHome([{ state: "sealed" }]);
 
-  await press("1 sealed");
+  await pressControl("1 sealed");
 
   expect(await screen.findByRole("radio", { name: "Sealed" })).toBeChecked();
 });
@@ -98,7 +98,7 @@ test.each([
 ])("navigates from %s to %s", async (label, pathname) => {
   await renderApp();
 
-  await press(label);
+  await pressControl(label);
 
   await waitForPathname(pathname);
   expect(screen.queryByText("There’s nothing here")).toBeNull();
@@ -115,7 +115,7 @@ describe("a failed cloud backup", () => {
   test("shows a notice that leads to Backup", async () => {
     await renderHomeWithFailedTarget(true);
 
-    await press("Open Backup");
+    await pressControl("Open Backup");
 
     expect(screen).toHavePathname("/backup");
   });

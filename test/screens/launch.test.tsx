@@ -3,7 +3,7 @@ import { screen } from "expo-router/testing-library";
 import { getLetterSummary } from "@/services/letters/readLetters";
 
 import { createSealedLetter } from "../support/builders";
-import { advanceTimers, press, renderApp, setAppState } from "../support/renderApp";
+import { advanceTimers, pressControl, renderApp, setAppState } from "../support/renderApp";
 import { createTestDevice, launchServices } from "../support/testDevice";
 import { setTimeZone } from "../support/timeZone";
 
@@ -13,7 +13,7 @@ test("shows an error with Retry when the database cannot be opened", async () =>
   await renderApp({ device });
   expect(screen.getByText(/Nothing has been changed or deleted/)).toBeOnTheScreen();
 
-  await press("Retry");
+  await pressControl("Retry");
 
   expect(await screen.findByRole("button", { name: /Open menu/ })).toBeOnTheScreen();
 });
@@ -66,7 +66,7 @@ test("moves a notification to 09:00 in the new time zone", async () => {
 test("lists the eight sections in the drawer", async () => {
   await renderApp();
 
-  await press(/Open menu/);
+  await pressControl(/Open menu/);
 
   expect(screen.getAllByRole("link").map((link) => link.props.accessibilityLabel)).toEqual([
     "Home",

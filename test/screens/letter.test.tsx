@@ -5,7 +5,13 @@ import { getLetterSummary } from "@/services/letters/readLetters";
 import { updateSettings } from "@/services/settings/settings";
 
 import { createMediaFile, createSealedLetter } from "../support/builders";
-import { advanceTimers, press, renderApp, setAppState, typeText } from "../support/renderApp";
+import {
+  advanceTimers,
+  pressControl,
+  renderApp,
+  setAppState,
+  typeText,
+} from "../support/renderApp";
 import { launchWithLetters } from "../support/storedLetters";
 import { launchServices } from "../support/testDevice";
 
@@ -27,7 +33,7 @@ describe("a link to a letter", () => {
     await renderApp({ url: "/letter/unknown" });
     expect(await screen.findByText("This letter is no longer here")).toBeOnTheScreen();
 
-    await press("Go to Letters");
+    await pressControl("Go to Letters");
 
     expect(screen).toHavePathname("/letters");
   });
@@ -57,8 +63,8 @@ describe("the sealed screen", () => {
   test("keeps an event letter sealed when the confirmation is cancelled", async () => {
     const app = await renderLetter({ kind: "event" });
 
-    await press("Mark goal completed");
-    await press("Not yet");
+    await pressControl("Mark goal completed");
+    await pressControl("Not yet");
 
     expect(await getLetterSummary(app, LETTER_ID)).toMatchObject({ state: "sealed" });
   });
@@ -71,8 +77,8 @@ describe("the sealed screen", () => {
     expect(await screen.findByText("Your letter is ready to open")).toBeOnTheScreen();
     expect(await getLetterSummary(app, LETTER_ID)).toMatchObject({ state: "unlocked" });
 
-    await press("Open letter");
-    await press("Skip");
+    await pressControl("Open letter");
+    await pressControl("Skip");
 
     expect(await screen.findByText("Good morning")).toBeOnTheScreen();
   });
@@ -101,7 +107,7 @@ describe("the reader", () => {
     device.clock.advanceDays(1);
 
     await renderApp({ url: `/letter/${id}`, device });
-    await press("Skip");
+    await pressControl("Skip");
 
     expect(await screen.findByRole("button", { name: "View photo 1 of 1" })).toBeOnTheScreen();
     expect(screen.getByText("plan.pdf")).toBeOnTheScreen();
@@ -145,10 +151,10 @@ describe("the reader", () => {
     const app = await renderApp({ url: "/review", device });
     jest.spyOn(app.database, "write").mockRejectedValueOnce(new Error("SQLITE_IOERR"));
     jest.spyOn(console, "error").mockImplementation();
-    await press(/, Unread$/);
+    await pressControl(/, Unread$/);
 
-    await press("Try again");
-    await press("Skip");
+    await pressControl("Try again");
+    await pressControl("Skip");
 
     expect(await screen.findByText("Hello")).toBeOnTheScreen();
   });
@@ -156,9 +162,9 @@ describe("the reader", () => {
   test("deletes the letter after a confirmation and goes back", async () => {
     const app = await renderLetter({ state: "read" });
 
-    await press("More options");
-    await press("Delete letter");
-    await press("Delete");
+    await pressControl("More options");
+    await pressControl("Delete letter");
+    await pressControl("Delete");
 
     expect(await screen.findByText("Write your first letter to the future.")).toBeOnTheScreen();
     expect(await getLetterSummary(app, LETTER_ID)).toBeNull();
@@ -169,10 +175,10 @@ describe("Write back", () => {
   test("adds the saved reply to the chain", async () => {
     await renderLetter({ state: "read", title: "Original" });
 
-    await press("Write back");
+    await pressControl("Write back");
     await typeText("Title", "My answer");
-    await press("Save draft");
-    await press(/^Original, /);
+    await pressControl("Save draft");
+    await pressControl(/^Original, /);
 
     expect(
       await screen.findByRole("button", { name: "My answer, Draft, Reply" }),
@@ -193,7 +199,7 @@ describe("Write back", () => {
       ],
     );
 
-    await press(/^Original, .*, Earlier$/);
+    await pressControl(/^Original, .*, Earlier$/);
 
     expect(await screen.findByText("Where it began")).toBeOnTheScreen();
   });
@@ -203,7 +209,7 @@ describe("Write back", () => {
       { title: "Answer", kind: "event", replyToId: LETTER_ID, body: "<p>Secret</p>" },
     ]);
 
-    await press(/^Answer, /);
+    await pressControl(/^Answer, /);
 
     expect(await screen.findByRole("button", { name: "Mark goal completed" })).toBeOnTheScreen();
     expect(screen.queryByText("Secret", { includeHiddenElements: true })).toBeNull();

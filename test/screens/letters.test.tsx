@@ -3,7 +3,7 @@ import { fireEvent, screen } from "expo-router/testing-library";
 
 import type { LetterRecord } from "@/domain/letter";
 
-import { advanceTimers, press, renderApp, typeText } from "../support/renderApp";
+import { advanceTimers, pressControl, renderApp, typeText } from "../support/renderApp";
 import { launchWithLetters } from "../support/storedLetters";
 
 async function renderLetters(letters: Partial<LetterRecord>[], url = "/letters") {
@@ -25,7 +25,7 @@ test.each<[string, Partial<LetterRecord>]>([
 
 test("keeps the list view after a relaunch", async () => {
   const app = await renderLetters([{ title: "Thirty", state: "draft", kind: "mood" }]);
-  await press("List", "radio");
+  await pressControl("List", "radio");
   app.unmount();
 
   await renderApp({ url: "/letters", device: app });
@@ -40,7 +40,7 @@ test("filters by state", async () => {
     { title: "Waiting", state: "sealed" },
   ]);
 
-  await press("Sealed", "radio");
+  await pressControl("Sealed", "radio");
 
   expect(await screen.findByText("Waiting")).toBeOnTheScreen();
   expect(screen.queryByText("Finished")).toBeNull();
@@ -52,8 +52,8 @@ test("filters by kind", async () => {
     { title: "Heavy day", kind: "mood" },
   ]);
 
-  await press(/^Filter by kind/);
-  await press("Mood letters");
+  await pressControl(/^Filter by kind/);
+  await pressControl("Mood letters");
 
   expect(await screen.findByText("Heavy day")).toBeOnTheScreen();
   expect(screen.queryByText("Birthday")).toBeNull();
@@ -61,10 +61,10 @@ test("filters by kind", async () => {
 
 test("offers to clear filters that match no letter", async () => {
   await renderLetters([{ title: "Waiting", state: "sealed" }]);
-  await press("Read", "radio");
+  await pressControl("Read", "radio");
   expect(await screen.findByText("No letters match")).toBeOnTheScreen();
 
-  await press("Show all letters");
+  await pressControl("Show all letters");
 
   expect(await screen.findByText("Waiting")).toBeOnTheScreen();
 });
@@ -78,20 +78,20 @@ test("ignores unknown filter values in a link", async () => {
 test("opens a draft in Compose", async () => {
   await renderLetters([{ title: "Unfinished", state: "draft" }]);
 
-  await press(/^Unfinished/);
+  await pressControl(/^Unfinished/);
 
   expect(await screen.findByLabelText("Title")).toHaveDisplayValue("Unfinished");
 });
 
 test("shows a newly sealed letter although the Draft filter was set", async () => {
   await renderLetters([{ title: "Unfinished", state: "draft", unlockDate: "2027-06-02" }]);
-  await press("Draft", "radio");
-  await press(/^Unfinished/);
+  await pressControl("Draft", "radio");
+  await pressControl(/^Unfinished/);
   await typeText("Title", "Finished");
 
-  await press("Seal");
-  await press("Seal letter");
-  await press("Skip");
+  await pressControl("Seal");
+  await pressControl("Seal letter");
+  await pressControl("Skip");
 
   expect(
     await screen.findByRole("button", { name: "Finished, Opens on 2027-06-02" }),
@@ -113,10 +113,10 @@ test("loads the next page at the end of the list", async () => {
 test("recovers from a failed query with Try again", async () => {
   const app = await renderLetters([{ title: "Waiting" }]);
   const readSpy = jest.spyOn(app.database, "read").mockRejectedValueOnce(new Error("SQLITE_IOERR"));
-  await press("Sealed", "radio");
+  await pressControl("Sealed", "radio");
   readSpy.mockRestore();
 
-  await press("Try again");
+  await pressControl("Try again");
 
   expect(await screen.findByText("Waiting")).toBeOnTheScreen();
 });

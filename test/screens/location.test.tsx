@@ -8,7 +8,7 @@ import { buildEntryInput } from "../support/builders";
 import {
   advanceTimers,
   createTestUiAdapters,
-  press,
+  pressControl,
   renderApp,
   typeText,
 } from "../support/renderApp";
@@ -25,7 +25,7 @@ test("shows the current position as rounded coordinates, and mounts no map", asy
   const app = await renderApp({ url: "/check-in" });
   app.location.getCurrentPosition.mockResolvedValue({ latitude: -33.4489, longitude: -70.6693 });
 
-  await press("Current position");
+  await pressControl("Current position");
 
   expect(screen.getByText("33.45° S, 70.67° W")).toBeOnTheScreen();
   expect(screen.queryByLabelText("Map")).toBeNull();
@@ -33,9 +33,9 @@ test("shows the current position as rounded coordinates, and mounts no map", asy
 
 test("removes a selected location", async () => {
   await renderApp({ url: "/check-in" });
-  await press("Current position");
+  await pressControl("Current position");
 
-  await press("Remove place");
+  await pressControl("Remove place");
 
   expect(screen.getByRole("button", { name: "Pick on map" })).toBeOnTheScreen();
 });
@@ -45,9 +45,9 @@ test("links to system settings when permission is denied", async () => {
   app.location.getCurrentPosition.mockRejectedValue(
     new AppError("LOCATION_PERMISSION_DENIED", "foreground permission status is denied"),
   );
-  await press("Current position");
+  await pressControl("Current position");
 
-  await press("Open Settings");
+  await pressControl("Open Settings");
 
   expect(app.system.openSettings).toHaveBeenCalled();
 });
@@ -58,7 +58,7 @@ test("shows a timeout error and enables Save again", async () => {
     new AppError("LOCATION_TIMEOUT", "no position within 15000 ms"),
   );
 
-  await press("Current position");
+  await pressControl("Current position");
 
   expect(screen.getByText(/Finding you took too long/)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Save" })).toBeEnabled();
@@ -71,10 +71,10 @@ test("ignores a position that arrives after a point was picked", async () => {
       setTimeout(() => resolve({ latitude: 1, longitude: 1 }), 10_000),
     ),
   );
-  await press("Current position");
-  await press("Pick on map");
-  await press("Map");
-  await press("Use this place");
+  await pressControl("Current position");
+  await pressControl("Pick on map");
+  await pressControl("Map");
+  await pressControl("Use this place");
 
   await advanceTimers(10_000);
 
@@ -84,10 +84,10 @@ test("ignores a position that arrives after a point was picked", async () => {
 test("enables Save when a pending position request is cancelled", async () => {
   const app = await renderApp({ url: "/check-in" });
   app.location.getCurrentPosition.mockReturnValue(new Promise(() => {}));
-  await press("Current position");
+  await pressControl("Current position");
   expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
 
-  await press("Finding you. Cancel");
+  await pressControl("Finding you. Cancel");
 
   expect(screen.getByRole("button", { name: "Save" })).toBeEnabled();
 });
@@ -97,7 +97,7 @@ test("centers the picker on the latest entry's location, without selecting it", 
   await saveEntry(device, buildEntryInput({ location: { latitude: 52.37, longitude: 4.9 } }));
   await renderApp({ device, url: "/check-in" });
 
-  await press("Pick on map");
+  await pressControl("Pick on map");
 
   expect(screen.getByText("Center at 52.37, 4.9")).toBeOnTheScreen();
   expect(screen.queryByText(/^Marker at/)).toBeNull();
@@ -105,23 +105,23 @@ test("centers the picker on the latest entry's location, without selecting it", 
 
 test("shows one error when the picker is confirmed without a point", async () => {
   await renderApp({ url: "/check-in" });
-  await press("Pick on map");
+  await pressControl("Pick on map");
 
-  await press("Use this place");
+  await pressControl("Use this place");
 
   expect(screen.getByRole("alert")).toHaveTextContent("Tap the map to choose a place.");
 });
 
 test("without a map, saves the typed coordinates 0, 0", async () => {
   await renderAppWithoutMap("/timeline");
-  await press("Check in");
-  await press("Calm", "radio");
-  await press("Pick on map");
+  await pressControl("Check in");
+  await pressControl("Calm", "radio");
+  await pressControl("Pick on map");
 
   await typeText("Latitude", "0");
   await typeText("Longitude", "0");
-  await press("Use this place");
-  await press("Save");
+  await pressControl("Use this place");
+  await pressControl("Save");
 
   expect(
     await screen.findByRole("button", { name: "Show on map: 0.00° N, 0.00° E" }),
@@ -130,11 +130,11 @@ test("without a map, saves the typed coordinates 0, 0", async () => {
 
 test("refuses a typed latitude over 90 beside its field", async () => {
   await renderAppWithoutMap("/check-in");
-  await press("Pick on map");
+  await pressControl("Pick on map");
   await typeText("Latitude", "91");
   await typeText("Longitude", "91");
 
-  await press("Use this place");
+  await pressControl("Use this place");
 
   expect(screen.getByRole("alert")).toHaveTextContent("Enter a number from -90 to 90.");
 });
@@ -142,7 +142,7 @@ test("refuses a typed latitude over 90 beside its field", async () => {
 test("without a map, opens a location in the maps app", async () => {
   const app = await renderAppWithoutMap("/map?latitude=52.37&longitude=4.9");
 
-  await press("Open in Maps");
+  await pressControl("Open in Maps");
 
   expect(app.system.openUrl).toHaveBeenCalledWith("geo:52.37000,4.90000?q=52.37000,4.90000");
 });

@@ -9,7 +9,7 @@ import { purchaseMembership } from "@/services/membership/membership";
 import { SLOW_RESPONSE_MS, type FakeBillingState } from "../../dev/billing.fake";
 import {
   advanceTimers,
-  press,
+  pressControl,
   renderApp,
   setAppState,
   waitForPathname,
@@ -38,8 +38,8 @@ test("lists the store's plans with the cheapest per year selected", async () => 
 test("buys the selected plan and shows the end of its period", async () => {
   await renderMembership({}, createTestDevice("2027-01-11T12:00:00"));
 
-  await press(/^Monthly/, "radio");
-  await press("Subscribe for $2.99 / month");
+  await pressControl(/^Monthly/, "radio");
+  await pressControl("Subscribe for $2.99 / month");
 
   expect(screen.getByText("You’re a member")).toBeOnTheScreen();
   expect(screen.getByText(/runs until 11 February 2027/)).toBeOnTheScreen();
@@ -48,7 +48,7 @@ test("buys the selected plan and shows the end of its period", async () => {
 test("shows no date when the store reports no expiry", async () => {
   await renderMembership({ reportsExpiry: false });
 
-  await press(/^Subscribe/);
+  await pressControl(/^Subscribe/);
 
   expect(screen.getByText("You’re a member")).toBeOnTheScreen();
   expect(screen.queryByText(/2027/)).toBeNull();
@@ -57,7 +57,7 @@ test("shows no date when the store reports no expiry", async () => {
 test("shows no message after a cancelled purchase", async () => {
   await renderMembership({ mode: "cancel" });
 
-  await press(/^Subscribe/);
+  await pressControl(/^Subscribe/);
 
   expect(screen.getByText("You’re on the free plan")).toBeOnTheScreen();
   expect(screen.queryByRole("alert")).toBeNull();
@@ -66,7 +66,7 @@ test("shows no message after a cancelled purchase", async () => {
 test("shows a message and changes nothing after a refused purchase", async () => {
   const app = await renderMembership({ mode: "refuse" });
 
-  await press(/^Subscribe/);
+  await pressControl(/^Subscribe/);
 
   expect(screen.getByText(ERROR_MESSAGES.BILLING_REFUSED)).toBeOnTheScreen();
   expect(await isMember(app)).toBe(false);
@@ -75,7 +75,7 @@ test("shows a message and changes nothing after a refused purchase", async () =>
 test("waits for approval of a pending purchase, across a return to the foreground", async () => {
   const app = await renderMembership({ mode: "pending" });
 
-  await press(/^Subscribe/);
+  await pressControl(/^Subscribe/);
   await setAppState("active");
 
   expect(screen.getByText("Waiting for approval")).toBeOnTheScreen();
@@ -84,7 +84,7 @@ test("waits for approval of a pending purchase, across a return to the foregroun
 
 test("completes a pending purchase when the store approves it", async () => {
   const app = await renderMembership({ mode: "pending" });
-  await press(/^Subscribe/);
+  await pressControl(/^Subscribe/);
 
   app.billing.startSubscription();
   await advanceTimers();
@@ -94,9 +94,9 @@ test("completes a pending purchase when the store approves it", async () => {
 
 test("stops waiting for approval when a restore finds no purchase", async () => {
   await renderMembership({ mode: "pending" });
-  await press(/^Subscribe/);
+  await pressControl(/^Subscribe/);
 
-  await press("Restore purchases");
+  await pressControl("Restore purchases");
 
   expect(screen.getByText("You’re on the free plan")).toBeOnTheScreen();
 });
@@ -114,7 +114,7 @@ test("disables the actions during a slow purchase", async () => {
   const app = await renderMembership();
   app.billing.state.mode = "slow";
 
-  await press(/^Subscribe/);
+  await pressControl(/^Subscribe/);
 
   expect(screen.getByRole("button", { name: "Waiting for the store…" })).toBeDisabled();
   expect(screen.getByRole("button", { name: "Restore purchases" })).toBeDisabled();
@@ -131,7 +131,7 @@ test("loads the plans on Try again after the store was unreachable", async () =>
   expect(screen.getByText(ERROR_MESSAGES.BILLING_UNREACHABLE)).toBeOnTheScreen();
   app.billing.state.mode = "succeed";
 
-  await press("Try again");
+  await pressControl("Try again");
 
   expect(screen.getByRole("radio", { name: /^Yearly/ })).toBeOnTheScreen();
 });
@@ -173,7 +173,7 @@ test("checks the store again on return to the foreground", async () => {
 test("shows a message when there is no purchase to restore", async () => {
   await renderMembership();
 
-  await press("Restore purchases");
+  await pressControl("Restore purchases");
 
   expect(screen.getByText(/No active membership was found/)).toBeOnTheScreen();
 });
@@ -181,7 +181,7 @@ test("shows a message when there is no purchase to restore", async () => {
 test("opens the store's subscription page for a member", async () => {
   const app = await renderMembership({}, await createMemberDevice());
 
-  await press("Manage subscription");
+  await pressControl("Manage subscription");
 
   expect(app.system.openUrl).toHaveBeenCalledWith("https://apps.apple.com/account/subscriptions");
 });
@@ -189,7 +189,7 @@ test("opens the store's subscription page for a member", async () => {
 test("opens the privacy policy inside the app", async () => {
   await renderMembership();
 
-  await press("Privacy policy");
+  await pressControl("Privacy policy");
 
   expect(await screen.findByText("No analytics, no server")).toBeOnTheScreen();
 });
@@ -198,8 +198,8 @@ test("returns to the screen below after a purchase on /subscribe", async () => {
   await renderApp({ url: "/letters" });
   act(() => router.push("/subscribe"));
 
-  await press(/^Subscribe/);
-  await press("Back to your letter");
+  await pressControl(/^Subscribe/);
+  await pressControl("Back to your letter");
 
   await waitForPathname("/letters");
 });

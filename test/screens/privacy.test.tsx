@@ -2,7 +2,13 @@ import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 
 import { sealAndConfirm } from "../support/compose";
-import { advanceTimers, press, renderApp, setAppState, typeText } from "../support/renderApp";
+import {
+  advanceTimers,
+  pressControl,
+  renderApp,
+  setAppState,
+  typeText,
+} from "../support/renderApp";
 import { createTestDevice } from "../support/testDevice";
 
 test("writing, checking in and reading a day later use no network adapter", async () => {
@@ -16,20 +22,20 @@ test("writing, checking in and reading a day later use no network adapter", asyn
   ];
   await renderApp({ device });
 
-  await press("Check in");
-  await press("Calm", "radio");
-  await press("Save");
-  await press("Write letter");
+  await pressControl("Check in");
+  await pressControl("Calm", "radio");
+  await pressControl("Save");
+  await pressControl("Write letter");
   await typeText("Title", "Thirty");
   await typeText("Letter body", "Dear me");
-  await press("Tomorrow");
+  await pressControl("Tomorrow");
   await sealAndConfirm();
-  await press("Skip");
+  await pressControl("Skip");
   await setAppState("background");
   device.clock.advanceDays(1);
   await setAppState("active");
   act(() => router.navigate("/review"));
-  await press(/^Thirty/);
+  await pressControl(/^Thirty/);
   await advanceTimers(60_000);
 
   expect(screen.getByText("Dear me")).toBeOnTheScreen();

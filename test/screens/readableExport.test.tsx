@@ -1,7 +1,7 @@
 import { screen, waitFor } from "expo-router/testing-library";
 
 import { createMediaFile } from "../support/builders";
-import { advanceTimers, press, renderApp } from "../support/renderApp";
+import { advanceTimers, pressControl, renderApp } from "../support/renderApp";
 import { storeEntries } from "../support/storedEntries";
 import { launchWithLetters } from "../support/storedLetters";
 import { launchServices } from "../support/testDevice";
@@ -15,7 +15,7 @@ test("shares a zip with the read letter and without the sealed body", async () =
   ]);
   const { documents } = await renderApp({ device, url: "/settings" });
 
-  await press(ROW_TITLE);
+  await pressControl(ROW_TITLE);
 
   await waitFor(() => expect(documents.sharedFiles).toHaveLength(1));
   expect(documents.sharedFiles).toMatchObject([
@@ -33,10 +33,10 @@ test("Cancel stops the export before anything is shared", async () => {
   jest
     .spyOn(fileSystem, "getAvailableBytes")
     .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 2_000, 1e9)));
-  await press(ROW_TITLE);
+  await pressControl(ROW_TITLE);
   expect(screen.getByRole("progressbar", { name: "Packing your journal" })).toBeOnTheScreen();
 
-  await press("Cancel");
+  await pressControl("Cancel");
   await advanceTimers(2_000);
 
   expect(await screen.findByText(/^Cancelled/)).toBeOnTheScreen();
@@ -46,7 +46,7 @@ test("Cancel stops the export before anything is shared", async () => {
 test("says so when the journal is empty", async () => {
   await renderApp({ url: "/settings" });
 
-  await press(ROW_TITLE);
+  await pressControl(ROW_TITLE);
 
   expect(await screen.findByText(/nothing to export yet/)).toBeOnTheScreen();
 });
@@ -58,7 +58,7 @@ test("reports an attachment whose file is missing", async () => {
   await device.fileSystem.remove(device.fileSystem.getDocumentUri(photo.localUri));
   await renderApp({ device, url: "/settings" });
 
-  await press(ROW_TITLE);
+  await pressControl(ROW_TITLE);
 
   expect(await screen.findByText("1 attachment left out")).toBeOnTheScreen();
 });

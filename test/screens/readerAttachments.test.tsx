@@ -7,7 +7,7 @@ import { AppError } from "@/domain/errors";
 
 import { createMediaFiles, launchAsMember } from "../support/attachments";
 import { createSealedLetter } from "../support/builders";
-import { advanceTimers, press, renderApp, setAppState } from "../support/renderApp";
+import { advanceTimers, pressControl, renderApp, setAppState } from "../support/renderApp";
 
 const OVERLAY_EXIT_WAIT_MS = 500;
 
@@ -21,7 +21,7 @@ async function renderReader(types: AttachmentType[], { areFilesMissing = false }
   device.clock.advanceDays(90);
 
   const app = await renderApp({ device, url: `/letter/${id}` });
-  await press("Skip");
+  await pressControl("Skip");
   await advanceTimers(OVERLAY_EXIT_WAIT_MS);
   return { ...app, uris: attachments.map((file) => app.fileSystem.getDocumentUri(file.localUri)) };
 }
@@ -49,14 +49,14 @@ describe("photos", () => {
   test("opens the viewer at the pressed photo", async () => {
     await renderReader(["photo", "photo", "photo"]);
 
-    await press("View photo 2 of 3");
+    await pressControl("View photo 2 of 3");
 
     expect(screen.getByText("Photo 2 of 3")).toBeOnTheScreen();
   });
 
   test("follows a swipe", async () => {
     await renderReader(["photo", "photo"]);
-    await press("View photo 1 of 2");
+    await pressControl("View photo 1 of 2");
     const { width, height } = Dimensions.get("window");
 
     fireEvent.scroll(screen.getByTestId("photo-pager"), {
@@ -73,10 +73,10 @@ describe("photos", () => {
   test("saves the photo on screen to the photo library", async () => {
     const app = await renderReader(["photo", "photo"]);
     const saveToLibrary = jest.spyOn(app.media, "saveToLibrary");
-    await press("View photo 1 of 2");
-    await press("Next photo");
+    await pressControl("View photo 1 of 2");
+    await pressControl("Next photo");
 
-    await press("Save to device");
+    await pressControl("Save to device");
 
     expect(saveToLibrary.mock.calls).toEqual([[app.uris[1]]]);
     expect(screen.getByText("Saved to your photos")).toBeOnTheScreen();
@@ -87,10 +87,10 @@ describe("photos", () => {
     jest
       .spyOn(app.media, "saveToLibrary")
       .mockRejectedValue(new AppError("PHOTO_LIBRARY_DENIED", "denied"));
-    await press("View photo 1 of 1");
+    await pressControl("View photo 1 of 1");
 
-    await press("Save to device");
-    await press("Open settings");
+    await pressControl("Save to device");
+    await pressControl("Open settings");
 
     expect(app.system.openSettings).toHaveBeenCalledTimes(1);
   });
@@ -107,7 +107,7 @@ describe("photos", () => {
 describe("audio", () => {
   test("shows the position while playing", async () => {
     const { playback } = await renderReader(["audio"]);
-    await press("Play Voice note");
+    await pressControl("Play Voice note");
 
     act(() => playback.playingAudio[0]?.listener.onProgress(42));
 
@@ -116,18 +116,18 @@ describe("audio", () => {
 
   test("resumes at the paused position", async () => {
     const { playback } = await renderReader(["audio"]);
-    await press("Play Voice note");
+    await pressControl("Play Voice note");
     act(() => playback.playingAudio[0]?.listener.onProgress(42));
-    await press("Pause Voice note");
+    await pressControl("Pause Voice note");
 
-    await press("Play Voice note");
+    await pressControl("Play Voice note");
 
     expect(playback.playingAudio).toMatchObject([{ positionSec: 42 }]);
   });
 
   test("rewinds at the end", async () => {
     const { playback } = await renderReader(["audio"]);
-    await press("Play Voice note");
+    await pressControl("Play Voice note");
     act(() => playback.playingAudio[0]?.listener.onProgress(121));
 
     act(() => playback.playingAudio[0]?.listener.onEnd());
@@ -138,7 +138,7 @@ describe("audio", () => {
 
   test("seeks 10 seconds on a screen reader's increment", async () => {
     const { playback } = await renderReader(["audio"]);
-    await press("Play Voice note");
+    await pressControl("Play Voice note");
 
     fireEvent(screen.getByRole("slider"), "accessibilityAction", {
       nativeEvent: { actionName: "increment" },
@@ -149,9 +149,9 @@ describe("audio", () => {
 
   test("plays one recording at a time", async () => {
     const { playback, uris } = await renderReader(["audio", "audio"]);
-    await press("Play Voice note 1");
+    await pressControl("Play Voice note 1");
 
-    await press("Play Voice note 2");
+    await pressControl("Play Voice note 2");
 
     expect(playback.playingAudio).toMatchObject([{ uri: uris[1] }]);
   });
@@ -159,10 +159,10 @@ describe("audio", () => {
   test.each<[string, () => unknown]>([
     ["another screen opens", () => act(async () => router.push("/search"))],
     ["the app enters the background", () => setAppState("background")],
-    ["a video starts", () => press("Play Beach.mp4")],
+    ["a video starts", () => pressControl("Play Beach.mp4")],
   ])("stops when %s", async (_, trigger) => {
     const { playback } = await renderReader(["audio", "video"]);
-    await press("Play Voice note");
+    await pressControl("Play Voice note");
 
     await trigger();
     await advanceTimers();
@@ -172,7 +172,7 @@ describe("audio", () => {
 
   test("reports a recording that does not play", async () => {
     const { playback } = await renderReader(["audio"]);
-    await press("Play Voice note");
+    await pressControl("Play Voice note");
 
     act(() => playback.playingAudio[0]?.listener.onError(new Error("Source error")));
 
@@ -184,16 +184,16 @@ describe("video", () => {
   test("plays full screen", async () => {
     const { uris } = await renderReader(["video"]);
 
-    await press("Play Beach.mp4");
+    await pressControl("Play Beach.mp4");
 
     expect(screen.getByTestId("video-player")).toHaveProp("uri", uris[0]);
   });
 
   test("unmounts the player on Close", async () => {
     await renderReader(["video"]);
-    await press("Play Beach.mp4");
+    await pressControl("Play Beach.mp4");
 
-    await press("Close");
+    await pressControl("Close");
     await advanceTimers(OVERLAY_EXIT_WAIT_MS);
 
     expect(screen.queryByTestId("video-player", { includeHiddenElements: true })).toBeNull();
@@ -210,11 +210,11 @@ test("shows a file's name, type and size", async () => {
 test("a lapsed member shares every type under its original name", async () => {
   const app = await renderReader(["photo", "audio", "video", "file"]);
 
-  await press("Share: Voice note");
-  await press("Share: Beach.mp4");
-  await press("Share: Lease.pdf");
-  await press("View photo 1 of 1");
-  await press("Share");
+  await pressControl("Share: Voice note");
+  await pressControl("Share: Beach.mp4");
+  await pressControl("Share: Lease.pdf");
+  await pressControl("View photo 1 of 1");
+  await pressControl("Share");
 
   expect(app.documents.sharedFiles.map(({ name }) => name)).toEqual([
     "Voice note 2027-01-11.m4a",

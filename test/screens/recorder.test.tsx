@@ -7,19 +7,19 @@ import { getDraft, saveDraft } from "@/services/letters/drafts";
 import { createMediaFiles, launchAsMember, listFiles } from "../support/attachments";
 import { buildDraft } from "../support/builders";
 import { listStoredLetters } from "../support/compose";
-import { advanceTimers, press, renderApp, setAppState } from "../support/renderApp";
+import { advanceTimers, pressControl, renderApp, setAppState } from "../support/renderApp";
 
 const STATUS_WAIT_MS = 150;
 
 async function openRecorder() {
   const app = await renderApp({ device: await launchAsMember(), url: "/compose" });
-  await press("Add audio");
+  await pressControl("Add audio");
   return app;
 }
 
 async function recordAudioFor(durationSec: number) {
   const app = await openRecorder();
-  await press("Start recording");
+  await pressControl("Start recording");
   app.playback.microphone.durationSec = durationSec;
   await advanceTimers(STATUS_WAIT_MS);
   return app;
@@ -31,9 +31,9 @@ async function listStoredAttachments(context: ServiceContext) {
 }
 
 async function pressRecordAgain(): Promise<void> {
-  await press("Stop recording");
-  await press("Record again");
-  await press("Replace");
+  await pressControl("Stop recording");
+  await pressControl("Record again");
+  await pressControl("Replace");
 }
 
 test("shows the elapsed time", async () => {
@@ -86,7 +86,7 @@ test("keeps recording while the app is only inactive", async () => {
 test("keeps a recording when the sheet is closed during it", async () => {
   const app = await recordAudioFor(42);
 
-  await press("Close");
+  await pressControl("Close");
 
   expect(await screen.findByRole("button", { name: "Play Voice note" })).toBeOnTheScreen();
   expect(await listStoredAttachments(app)).toMatchObject([{ durationSec: 42 }]);
@@ -97,16 +97,16 @@ test("keeps a recording when the membership ends during it", async () => {
   act(() => app.billing.endSubscription());
   await advanceTimers();
 
-  await press("Stop recording");
+  await pressControl("Stop recording");
 
   expect(await listStoredAttachments(app)).toMatchObject([{ durationSec: 42 }]);
 });
 
 test("plays a recording in the sheet", async () => {
   const app = await recordAudioFor(42);
-  await press("Stop recording");
+  await pressControl("Stop recording");
 
-  await press("Play Your recording");
+  await pressControl("Play Your recording");
 
   expect(app.playback.playingAudio).toHaveLength(1);
 });
@@ -116,7 +116,7 @@ test("replaces the earlier recording and its file", async () => {
   await pressRecordAgain();
 
   app.playback.microphone.durationSec = 7;
-  await press("Stop recording");
+  await pressControl("Stop recording");
 
   expect(await listStoredAttachments(app)).toMatchObject([{ durationSec: 7 }]);
   expect(listFiles(app, "documents")).toHaveLength(1);
@@ -141,8 +141,8 @@ test("records the 20th attachment again", async () => {
   });
   await saveDraft(device, draft);
   const app = await renderApp({ device, url: `/compose?id=${draft.id}` });
-  await press("Add audio");
-  await press("Start recording");
+  await pressControl("Add audio");
+  await pressControl("Start recording");
 
   await pressRecordAgain();
 
@@ -153,8 +153,8 @@ test("points to system settings when the microphone is denied", async () => {
   const app = await openRecorder();
   app.playback.microphone.isAllowed = false;
 
-  await press("Start recording");
-  await press("Open settings");
+  await pressControl("Start recording");
+  await pressControl("Open settings");
 
   expect(app.system.openSettings).toHaveBeenCalledTimes(1);
 });

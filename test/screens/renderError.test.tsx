@@ -4,7 +4,7 @@ import { listStoredLetters } from "../support/compose";
 import {
   advanceTimers,
   createTestUiAdapters,
-  press,
+  pressControl,
   renderApp,
   typeText,
 } from "../support/renderApp";
@@ -21,14 +21,14 @@ async function renderComposeWithFailingPicker() {
   };
   const dateTimePicker = { presentation: "dialog", Component } as const;
   const app = await renderApp({ device, uiAdapters: { ...uiAdapters, dateTimePicker } });
-  await press("Write letter");
+  await pressControl("Write letter");
   return { app, connectSqlite };
 }
 
 test("shows the error screen when a route throws", async () => {
   await renderComposeWithFailingPicker();
 
-  await press(/^Opening day/);
+  await pressControl(/^Opening day/);
 
   expect(screen.getByText("Something went wrong")).toBeOnTheScreen();
 });
@@ -37,7 +37,7 @@ test("saves the text that was typed before the error", async () => {
   const { app } = await renderComposeWithFailingPicker();
   await typeText("Letter body", "Last word");
 
-  await press(/^Opening day/);
+  await pressControl(/^Opening day/);
   await advanceTimers();
 
   expect(await listStoredLetters(app)).toMatchObject([{ body: "<p>Last word</p>" }]);
@@ -45,9 +45,9 @@ test("saves the text that was typed before the error", async () => {
 
 test("shows the app again on Try again, on the same database connection", async () => {
   const { connectSqlite } = await renderComposeWithFailingPicker();
-  await press(/^Opening day/);
+  await pressControl(/^Opening day/);
 
-  await press("Try again");
+  await pressControl("Try again");
 
   expect(await screen.findByRole("button", { name: /Open menu/ })).toBeOnTheScreen();
   expect(connectSqlite).toHaveBeenCalledTimes(1);

@@ -2,7 +2,7 @@ import { screen } from "expo-router/testing-library";
 
 import type { LetterRecord } from "@/domain/letter";
 
-import { press, renderApp } from "../support/renderApp";
+import { pressControl, renderApp } from "../support/renderApp";
 import { launchWithLetters } from "../support/storedLetters";
 
 async function renderReview(letters: Partial<LetterRecord>[]) {
@@ -26,9 +26,9 @@ test("lists unread letters first, each with its age", async () => {
 test("shows a letter as read on return from the reader", async () => {
   await renderReview([{ title: "Old", state: "unlocked" }]);
 
-  await press(/^Old, /);
-  await press("Skip");
-  await press("Back");
+  await pressControl(/^Old, /);
+  await pressControl("Skip");
+  await pressControl("Back");
 
   expect(await screen.findByText("Already read")).toBeOnTheScreen();
   expect(screen.queryByText("Unread")).toBeNull();
@@ -40,10 +40,10 @@ test("opens a different letter on each Read again", async () => {
     { state: "read", body: "<p>Body B</p>" },
   ]);
 
-  await press("Read again");
+  await pressControl("Read again");
   const isFirstPickA = screen.queryByText("Body A") !== null;
-  await press("Back");
-  await press("Read again");
+  await pressControl("Back");
+  await pressControl("Read again");
 
   expect(await screen.findByText(isFirstPickA ? "Body B" : "Body A")).toBeOnTheScreen();
 });

@@ -2,7 +2,13 @@ import { screen } from "expo-router/testing-library";
 import range from "lodash/range";
 
 import { sealAndConfirm } from "../support/compose";
-import { advanceTimers, press, renderApp, typeText, waitForPathname } from "../support/renderApp";
+import {
+  advanceTimers,
+  pressControl,
+  renderApp,
+  typeText,
+  waitForPathname,
+} from "../support/renderApp";
 import { storeEntries } from "../support/storedEntries";
 import { launchWithLetters } from "../support/storedLetters";
 import { launchServices } from "../support/testDevice";
@@ -48,10 +54,10 @@ test("keeps no snippet of a draft that was opened from the results and sealed", 
   ]);
   await renderApp({ device, url: "/search" });
   await searchFor("heron");
-  await press("The heron, Draft, A secret bird");
+  await pressControl("The heron, Draft, A secret bird");
 
   await sealAndConfirm();
-  await press("Skip");
+  await pressControl("Skip");
   await waitForPathname("/letters");
 
   expect(screen.queryByText(/secret/, { includeHiddenElements: true })).toBeNull();
@@ -65,7 +71,7 @@ test.each([
   await renderApp({ device, url: "/search" });
   await searchFor("heron");
 
-  await press(/^The heron/);
+  await pressControl(/^The heron/);
 
   expect(screen).toHavePathname(pathname);
 });
@@ -76,7 +82,7 @@ test("an entry opens in the check-in editor", async () => {
   await renderApp({ device, url: "/search" });
   await searchFor("heron");
 
-  await press(/Saw a heron/);
+  await pressControl(/Saw a heron/);
 
   await waitForPathname("/check-in");
   expect(await screen.findByDisplayValue("Saw a heron")).toBeOnTheScreen();
@@ -90,8 +96,8 @@ test("a mood filter lists that mood's entries without any text", async () => {
   ]);
   await renderApp({ device, url: "/search" });
 
-  await press("Filter by mood: any");
-  await press("Sad", "radio");
+  await pressControl("Filter by mood: any");
+  await pressControl("Sad", "radio");
 
   expect(await screen.findByText("Grey")).toBeOnTheScreen();
   expect(screen.queryByText("Still")).toBeNull();
@@ -105,9 +111,9 @@ test("the event filter finds a tag beyond the most recent", async () => {
   ]);
   await renderApp({ device, url: "/search" });
 
-  await press("Filter by event: any");
+  await pressControl("Filter by event: any");
   await typeText("Find an event", "zo");
-  await press("Zoo", "radio");
+  await pressControl("Zoo", "radio");
 
   expect(await screen.findByText("Penguins")).toBeOnTheScreen();
   expect(screen.queryByText("Busy")).toBeNull();
@@ -118,10 +124,10 @@ test("offers to clear the filters when they hide every match", async () => {
   await storeEntries(device, [{ note: "Saw a heron" }]);
   await renderApp({ device, url: "/search" });
   await searchFor("heron");
-  await press("Letters only", "checkbox");
+  await pressControl("Letters only", "checkbox");
   expect(await screen.findByText("No matches")).toBeOnTheScreen();
 
-  await press("Clear filters");
+  await pressControl("Clear filters");
 
   expect(await screen.findByText("Saw a heron")).toBeOnTheScreen();
 });
@@ -131,7 +137,7 @@ test("clearing the text returns to the introduction", async () => {
   await searchFor("heron");
   expect(await screen.findByText("No matches")).toBeOnTheScreen();
 
-  await press("Clear search");
+  await pressControl("Clear search");
 
   expect(await screen.findByText("Find a moment")).toBeOnTheScreen();
 });
@@ -145,7 +151,7 @@ test("a failed search can be retried", async () => {
   expect(await screen.findByText("Something went wrong. Please try again.")).toBeOnTheScreen();
   read.mockRestore();
 
-  await press(/Retry|Try again/);
+  await pressControl(/Retry|Try again/);
 
   expect(await screen.findByText("Saw a heron")).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ import { COLORS } from "@/theme/tokens";
 import { buildEntryInput, createSealedLetter } from "../support/builders";
 import {
   advanceTimers,
-  press,
+  pressControl,
   renderApp,
   setAppState,
   typeText,
@@ -30,17 +30,17 @@ describe("unlock notifications", () => {
     const app = await renderSettings("granted");
     await act(() => createSealedLetter(app, { unlockDate: "2027-02-01" }));
 
-    await press("Unlock notifications", "switch");
+    await pressControl("Unlock notifications", "switch");
     expect(listDeliveryTimes(app)).toEqual([]);
 
-    await press("Unlock notifications", "switch");
+    await pressControl("Unlock notifications", "switch");
     expect(listDeliveryTimes(app)).toEqual([new Date("2027-02-01T09:00:00")]);
   });
 
   test("links to system settings when the permission is denied", async () => {
     const app = await renderSettings("denied");
 
-    await press("Open system settings");
+    await pressControl("Open system settings");
 
     expect(app.system.openSettings).toHaveBeenCalled();
   });
@@ -59,7 +59,7 @@ describe("unlock notifications", () => {
     const app = await renderSettings("requestable");
     await act(() => createSealedLetter(app, { unlockDate: "2027-02-01" }));
 
-    await press("Allow notifications");
+    await pressControl("Allow notifications");
 
     expect(listDeliveryTimes(app)).toEqual([new Date("2027-02-01T09:00:00")]);
   });
@@ -76,7 +76,7 @@ describe("daily reminder", () => {
   test("asks for the permission and starts at 20:00 today when turned on", async () => {
     const app = await renderSettings("requestable");
 
-    await press("Daily reminder", "switch");
+    await pressControl("Daily reminder", "switch");
 
     expect(listDeliveryTimes(app)[0]).toEqual(new Date("2027-01-11T20:00:00"));
   });
@@ -85,18 +85,18 @@ describe("daily reminder", () => {
     const app = await renderSettings("requestable");
     app.notifications.state.promptAnswer = "denied";
 
-    await press("Daily reminder", "switch");
+    await pressControl("Daily reminder", "switch");
 
     expect(screen.getByText(/Notifications are turned off/)).toBeOnTheScreen();
   });
 
   test("moves to the chosen time", async () => {
     const app = await renderSettings("granted");
-    await press("Daily reminder", "switch");
+    await pressControl("Daily reminder", "switch");
 
-    await press("Reminder time");
+    await pressControl("Reminder time");
     await typeText("Time", "07:30");
-    await press("Done");
+    await pressControl("Done");
 
     expect(screen.getByText("07:30")).toBeOnTheScreen();
     expect(listDeliveryTimes(app)[0]).toEqual(new Date("2027-01-12T07:30:00"));
@@ -104,7 +104,7 @@ describe("daily reminder", () => {
 
   test("skips today once today has an entry", async () => {
     const app = await renderSettings("granted");
-    await press("Daily reminder", "switch");
+    await pressControl("Daily reminder", "switch");
 
     await act(() => saveEntry(app, buildEntryInput({ date: "2027-01-11" })));
     await advanceTimers();
@@ -117,7 +117,7 @@ describe("appearance", () => {
   test("applies Dark to the screens and to the native window", async () => {
     const app = await renderSettings("granted");
 
-    await press("Dark", "radio");
+    await pressControl("Dark", "radio");
 
     expect(screen.getByText("App lock")).toHaveStyle({ color: COLORS.dark.textPrimary });
     expect(app.appWindow.setAppearance).toHaveBeenLastCalledWith("dark");
@@ -125,9 +125,9 @@ describe("appearance", () => {
 
   test("follows the system again after System is chosen", async () => {
     const app = await renderSettings("granted");
-    await press("Dark", "radio");
+    await pressControl("Dark", "radio");
 
-    await press("System", "radio");
+    await pressControl("System", "radio");
 
     expect(screen.getByText("App lock")).toHaveStyle({ color: COLORS.light.textPrimary });
     expect(app.appWindow.setAppearance).toHaveBeenLastCalledWith("system");
@@ -146,7 +146,7 @@ describe("appearance", () => {
 test("opens the Privacy page", async () => {
   await renderSettings("granted");
 
-  await press("Privacy");
+  await pressControl("Privacy");
 
   expect(await screen.findByText("No analytics, no server")).toBeOnTheScreen();
 });
@@ -154,7 +154,7 @@ test("opens the Privacy page", async () => {
 test("opens the Daylio import", async () => {
   await renderSettings("granted");
 
-  await press("Import from Daylio");
+  await pressControl("Import from Daylio");
 
   await waitForPathname("/import");
 });

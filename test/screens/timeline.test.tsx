@@ -6,7 +6,7 @@ import { openLetter } from "@/services/letters/readLetters";
 import { unlockDueLetters } from "@/services/letters/unlockLetters";
 
 import { buildEntryInput, createMediaFile, createSealedLetter } from "../support/builders";
-import { advanceTimers, press, renderApp, waitForPathname } from "../support/renderApp";
+import { advanceTimers, pressControl, renderApp, waitForPathname } from "../support/renderApp";
 import { createTestDevice, launchServices } from "../support/testDevice";
 
 test("lists check-ins and opened letters newest first, under one heading a day", async () => {
@@ -74,7 +74,7 @@ test("loads the next page at the end of the list", async () => {
 
 test("loads no further page while another screen covers the list", async () => {
   await renderTimeline(31);
-  await press("Search");
+  await pressControl("Search");
   await waitForPathname("/search");
 
   await scrollToEndOfFirstPage();
@@ -88,7 +88,7 @@ test("opens the map from a location chip", async () => {
   await saveEntry(device, buildEntryInput({ location: { latitude: 52.3731, longitude: -4.8962 } }));
   await renderApp({ device, url: "/timeline" });
 
-  await press("Show on map: 52.37° N, 4.90° W");
+  await pressControl("Show on map: 52.37° N, 4.90° W");
 
   expect(await screen.findByText("Marker at 52.3731, -4.8962")).toBeOnTheScreen();
 });
@@ -98,7 +98,7 @@ test("opens the viewer from a photo", async () => {
   await saveEntry(device, buildEntryInput({ photos: [await createMediaFile(device)] }));
   await renderApp({ device, url: "/timeline" });
 
-  await press("View photo 1 of 1");
+  await pressControl("View photo 1 of 1");
 
   expect(await screen.findByRole("button", { name: /^Close/ })).toBeOnTheScreen();
 });
@@ -106,7 +106,7 @@ test("opens the viewer from a photo", async () => {
 test("links to Search", async () => {
   await renderApp({ url: "/timeline" });
 
-  await press("Search");
+  await pressControl("Search");
 
   await waitForPathname("/search");
 });

@@ -17,8 +17,8 @@ function createComposeScene(name: string, prepare: (page: Page) => Promise<unkno
   return {
     name,
     hasSampleData: false,
-    async prepare({ page, goto }) {
-      await goto("/compose");
+    async prepare({ page, openRoute }) {
+      await openRoute("/compose");
       await prepare(page);
     },
   };

@@ -1,25 +1,25 @@
 import type { Scene } from "./scene";
 import type { PreviewPage } from "../browser/support/previewPage";
 
-async function importFile({ goto, page }: PreviewPage, path: string): Promise<void> {
-  await goto("/backup");
+async function importFile({ openRoute, page }: PreviewPage, path: string): Promise<void> {
+  await openRoute("/backup");
   const chooser = page.waitForEvent("filechooser");
   await page.getByRole("button", { name: "Import from zip" }).click();
   await (await chooser).setFiles(path);
 }
 
-async function startDeleteAll({ goto, page }: PreviewPage): Promise<void> {
-  await goto("/settings");
+async function startDeleteAll({ openRoute, page }: PreviewPage): Promise<void> {
+  await openRoute("/settings");
   await page.getByRole("button", { name: "Delete all data" }).click();
 }
 
 export const backupScenes: Scene[] = [
-  { name: "backup", prepare: ({ goto }) => goto("/backup") },
-  { name: "backup-empty", hasSampleData: false, prepare: ({ goto }) => goto("/backup") },
+  { name: "backup", prepare: ({ openRoute }) => openRoute("/backup") },
+  { name: "backup-empty", hasSampleData: false, prepare: ({ openRoute }) => openRoute("/backup") },
   {
     name: "backup-progress",
-    async prepare({ goto, page }) {
-      await goto("/backup");
+    async prepare({ openRoute, page }) {
+      await openRoute("/backup");
       // Each file then takes a second to read, as a video would.
       await page.evaluate(`{
         const { arrayBuffer } = Blob.prototype;

@@ -16,8 +16,8 @@ async function submitWebDavForm(page: Page, password: string): Promise<void> {
   await clickButton(page, "Test connection");
 }
 
-async function openEncryptionChoice({ page, goto }: PreviewPage): Promise<void> {
-  await goto("/backup");
+async function openEncryptionChoice({ page, openRoute }: PreviewPage): Promise<void> {
+  await openRoute("/backup");
   await page.getByRole("switch", { name: "Cloud drive" }).click();
   await page.getByText("Keep your backups private").waitFor();
 }
@@ -50,8 +50,8 @@ function patchTargetStates(page: Page, changes: Partial<TargetState>): Promise<u
 }
 
 /** Backs up to WebDAV, then fails a second backup with a wrong stored password. */
-async function failWebDavBackup({ page, goto }: PreviewPage): Promise<void> {
-  await goto("/backup");
+async function failWebDavBackup({ page, openRoute }: PreviewPage): Promise<void> {
+  await openRoute("/backup");
   await submitWebDavForm(page, TEST_WEBDAV_LOGIN.password);
   await declineEncryption(page);
   await page.getByText(/^Last backup today/).waitFor();
@@ -140,8 +140,8 @@ export const cloudScenes: Scene[] = [
   },
   {
     name: "cloud-webdav-wrong-password",
-    async prepare({ page, goto }) {
-      await goto("/backup");
+    async prepare({ page, openRoute }) {
+      await openRoute("/backup");
       await submitWebDavForm(page, "wrong");
       await page.getByText(/^Authentication failed/).waitFor();
     },
@@ -151,7 +151,7 @@ export const cloudScenes: Scene[] = [
     name: "cloud-failure-on-home",
     async prepare(preview) {
       await failWebDavBackup(preview);
-      await preview.goto("/");
+      await preview.openRoute("/");
       await preview.page.getByRole("button", { name: "Open Backup" }).waitFor();
     },
   },

@@ -8,8 +8,8 @@ const SAMPLE_BODY = `<p>Dear me,</p><p>Today the flat is still full of boxes and
 const FORMATTED_BODY = `<h2>This year</h2><ol><li>Learn to <i>really</i> swim</li><li>Call
   <u>Mum</u></li></ol><blockquote>Slow is fine.</blockquote><p>慢慢来 🌱</p><p>مرحبا بالغد</p>`;
 
-async function writeLetter({ page, goto }: PreviewPage, title: string, html: string) {
-  await goto("/compose");
+async function writeLetter({ page, openRoute }: PreviewPage, title: string, html: string) {
+  await openRoute("/compose");
   await page.getByRole("textbox", { name: "Title" }).fill(title);
   await getBodyEditor(page).click();
   await pasteData(getBodyEditor(page), "text/html", html);
@@ -25,8 +25,8 @@ async function writeDateLetter(preview: PreviewPage) {
 const scenes: Scene[] = [
   {
     name: "compose-empty",
-    async prepare({ page, goto }) {
-      await goto("/compose");
+    async prepare({ page, openRoute }) {
+      await openRoute("/compose");
       await getBodyEditor(page).waitFor();
     },
   },
@@ -46,8 +46,8 @@ const scenes: Scene[] = [
   },
   {
     name: "compose-errors",
-    async prepare({ page, goto }) {
-      await goto("/compose");
+    async prepare({ page, openRoute }) {
+      await openRoute("/compose");
       await page.getByRole("radio", { name: "Event" }).click();
       await getButton(page, "Seal").click();
     },

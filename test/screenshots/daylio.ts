@@ -12,8 +12,8 @@ const ROWS = [
 ];
 const CUSTOM_MOOD_ROW = "2021-03-08,19:45,running on empty,work,,";
 
-async function chooseFile({ page, goto }: PreviewPage, lines: string[]): Promise<void> {
-  await goto("/import");
+async function chooseFile({ page, openRoute }: PreviewPage, lines: string[]): Promise<void> {
+  await openRoute("/import");
   const fileChooser = page.waitForEvent("filechooser");
   await page.getByRole("button", { name: "Choose CSV file" }).click();
   const buffer = Buffer.from(lines.join("\n"));
@@ -21,7 +21,7 @@ async function chooseFile({ page, goto }: PreviewPage, lines: string[]): Promise
 }
 
 const scenes: Scene[] = [
-  { name: "import", prepare: ({ goto }) => goto("/import") },
+  { name: "import", prepare: ({ openRoute }) => openRoute("/import") },
   { name: "import-refused", prepare: (preview) => chooseFile(preview, ["year,date,mood"]) },
   {
     name: "import-preview",

@@ -10,7 +10,7 @@ async function selectOption({ page }: PreviewPage, name: string): Promise<void> 
 }
 
 async function openRoute(preview: PreviewPage, route: string, loadedText: RegExp): Promise<void> {
-  await preview.goto(route);
+  await preview.openRoute(route);
   await preview.page.getByText(loadedText).first().waitFor();
 }
 
@@ -18,7 +18,7 @@ export const journalScenes: Scene[] = [
   {
     name: "check-in",
     async prepare(preview) {
-      await preview.goto("/check-in");
+      await preview.openRoute("/check-in");
       await selectOption(preview, "Calm");
       await preview.page.getByLabel("Note").fill("Long walk by the river. Nothing to fix today.");
       await preview.page.getByRole("checkbox", { name: "Walk" }).click();
@@ -28,7 +28,7 @@ export const journalScenes: Scene[] = [
     name: "check-in-errors",
     hasSampleData: false,
     async prepare(preview) {
-      await preview.goto("/check-in");
+      await preview.openRoute("/check-in");
       await pressButtons(preview, "New event");
       await preview.page.getByLabel("Event name").fill("An afternoon at the allotment with Sam");
       await pressButtons(preview, "Current position");
@@ -38,7 +38,7 @@ export const journalScenes: Scene[] = [
   {
     name: "check-in-edit",
     async prepare(preview) {
-      await preview.goto("/timeline");
+      await preview.openRoute("/timeline");
       await pressButtons(preview, /^Calm, /);
       await preview.page.getByRole("checkbox", { name: "Cooking" }).waitFor();
       await preview.page.getByRole("button", { name: "Delete check-in" }).scrollIntoViewIfNeeded();
@@ -48,7 +48,7 @@ export const journalScenes: Scene[] = [
     name: "check-in-mood-required",
     hasSampleData: false,
     async prepare(preview) {
-      await preview.goto("/check-in");
+      await preview.openRoute("/check-in");
       await pressButtons(preview, "Save");
     },
   },
@@ -56,7 +56,7 @@ export const journalScenes: Scene[] = [
     name: "check-in-discard",
     hasSampleData: false,
     async prepare(preview) {
-      await preview.goto("/check-in");
+      await preview.openRoute("/check-in");
       await preview.page.getByLabel("Note").fill("今天很好 🌱 يوم هادئ");
       await pressButtons(preview, "Close");
     },
@@ -69,7 +69,7 @@ export const journalScenes: Scene[] = [
   {
     name: "check-in-unlocks-letter",
     async prepare(preview) {
-      await preview.goto("/check-in");
+      await preview.openRoute("/check-in");
       await selectOption(preview, "Sad");
       await pressButtons(preview, "Save");
       await preview.page.getByRole("dialog").waitFor();
@@ -79,7 +79,7 @@ export const journalScenes: Scene[] = [
     name: "location-picker",
     hasSampleData: false,
     async prepare(preview) {
-      await preview.goto("/check-in");
+      await preview.openRoute("/check-in");
       await pressButtons(preview, "Pick on map");
       await preview.page.getByRole("img", { name: "Map" }).click();
     },
@@ -88,7 +88,7 @@ export const journalScenes: Scene[] = [
     name: "location-picker-error",
     hasSampleData: false,
     async prepare(preview) {
-      await preview.goto("/check-in");
+      await preview.openRoute("/check-in");
       await pressButtons(preview, "Pick on map");
       await preview.page.getByLabel("Latitude").fill("123");
       await pressButtons(preview, "Use this place");
@@ -102,12 +102,12 @@ export const journalScenes: Scene[] = [
   {
     name: "map",
     hasSampleData: false,
-    prepare: (preview) => preview.goto("/map?latitude=52.37&longitude=4.9"),
+    prepare: (preview) => preview.openRoute("/map?latitude=52.37&longitude=4.9"),
   },
   {
     name: "calendar",
     async prepare(preview) {
-      await preview.goto("/calendar");
+      await preview.openRoute("/calendar");
       await preview.page
         .getByRole("button", { name: /, 1 check-in$/ })
         .last()
@@ -117,7 +117,7 @@ export const journalScenes: Scene[] = [
   {
     name: "calendar-sealed-letter",
     async prepare(preview) {
-      await preview.goto("/calendar");
+      await preview.openRoute("/calendar");
       const day = preview.page.getByRole("button", { name: /letter opens$/ });
       await preview.page.getByText(/No check-in on this day/).waitFor();
       if ((await day.count()) === 0) await pressButtons(preview, "Next month");
@@ -133,14 +133,14 @@ export const journalScenes: Scene[] = [
     name: "calendar-jump",
     hasSampleData: false,
     async prepare(preview) {
-      await preview.goto("/calendar");
+      await preview.openRoute("/calendar");
       await pressButtons(preview, /Jump to a month/);
     },
   },
   {
     name: "calendar-year",
     async prepare(preview) {
-      await preview.goto("/calendar?unit=year");
+      await preview.openRoute("/calendar?unit=year");
       await pressButtons(preview, "Previous year");
       await preview.page
         .getByText(/^Often with/)
@@ -156,7 +156,7 @@ export const journalScenes: Scene[] = [
   {
     name: "calendar-year-totals",
     async prepare(preview) {
-      await preview.goto("/calendar?unit=year");
+      await preview.openRoute("/calendar?unit=year");
       await pressButtons(preview, "Previous year");
       await preview.page
         .getByText(/^Often with/)

@@ -7,7 +7,7 @@ async function pressButtons({ page }: PreviewPage, ...names: (string | RegExp)[]
 }
 
 async function openLetter(preview: PreviewPage, title: string): Promise<void> {
-  await preview.goto("/letters");
+  await preview.openRoute("/letters");
   await pressButtons(preview, new RegExp(`^${title}, `));
 }
 
@@ -44,8 +44,8 @@ const FAIL_WEBDAV_TARGET_SCRIPT = `devTools.context.database.write((sql) =>
   ]))`;
 
 export const lettersScenes: Scene[] = [
-  { name: "home", prepare: ({ goto }) => goto("/") },
-  { name: "home-empty", hasSampleData: false, prepare: ({ goto }) => goto("/") },
+  { name: "home", prepare: ({ openRoute }) => openRoute("/") },
+  { name: "home-empty", hasSampleData: false, prepare: ({ openRoute }) => openRoute("/") },
   {
     name: "home-draft",
     hasSampleData: false,
@@ -55,7 +55,7 @@ export const lettersScenes: Scene[] = [
         preview,
         "To the person who finally unpacked every box 📦 致未来的我, and kept the plants alive",
       );
-      await preview.goto("/");
+      await preview.openRoute("/");
     },
   },
   {
@@ -63,20 +63,27 @@ export const lettersScenes: Scene[] = [
     async prepare(preview) {
       await readLetter(preview, "One year into the new city");
       await readLetter(preview, "When it all feels possible");
-      await preview.goto("/");
+      await preview.openRoute("/");
     },
   },
   { name: "home-backup-failed", prepare: ({ page }) => page.evaluate(FAIL_WEBDAV_TARGET_SCRIPT) },
-  { name: "letters-wall", prepare: ({ goto }) => goto("/letters") },
+  { name: "letters-wall", prepare: ({ openRoute }) => openRoute("/letters") },
   {
     name: "letters-list",
-    async prepare({ goto, page }) {
-      await goto("/letters");
+    async prepare({ openRoute, page }) {
+      await openRoute("/letters");
       await page.getByRole("radio", { name: "List" }).click();
     },
   },
-  { name: "letters-empty", hasSampleData: false, prepare: ({ goto }) => goto("/letters") },
-  { name: "letters-no-matches", prepare: ({ goto }) => goto("/letters?kind=event&state=draft") },
+  {
+    name: "letters-empty",
+    hasSampleData: false,
+    prepare: ({ openRoute }) => openRoute("/letters"),
+  },
+  {
+    name: "letters-no-matches",
+    prepare: ({ openRoute }) => openRoute("/letters?kind=event&state=draft"),
+  },
   { name: "sealed-date", prepare: (preview) => openLetter(preview, "Before the race") },
   { name: "sealed-mood", prepare: (preview) => openLetter(preview, "For a heavy day") },
   { name: "sealed-event", prepare: (preview) => openLetter(preview, "Thesis handed in") },
@@ -124,7 +131,11 @@ export const lettersScenes: Scene[] = [
       await pressButtons(preview, "Write back");
     },
   },
-  { name: "letter-missing", hasSampleData: false, prepare: ({ goto }) => goto("/letter/unknown") },
-  { name: "review", prepare: ({ goto }) => goto("/review") },
-  { name: "review-empty", hasSampleData: false, prepare: ({ goto }) => goto("/review") },
+  {
+    name: "letter-missing",
+    hasSampleData: false,
+    prepare: ({ openRoute }) => openRoute("/letter/unknown"),
+  },
+  { name: "review", prepare: ({ openRoute }) => openRoute("/review") },
+  { name: "review-empty", hasSampleData: false, prepare: ({ openRoute }) => openRoute("/review") },
 ];

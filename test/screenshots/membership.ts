@@ -5,8 +5,12 @@ function setStoreState({ page }: PreviewPage, state: object): Promise<unknown> {
   return page.evaluate(`Object.assign(devBilling.state, ${JSON.stringify(state)})`);
 }
 
-async function subscribe(preview: PreviewPage, mode: string, route = "/membership"): Promise<void> {
-  await preview.goto(route);
+async function startPurchase(
+  preview: PreviewPage,
+  mode: string,
+  route = "/membership",
+): Promise<void> {
+  await preview.openRoute(route);
   const button = preview.page.getByRole("button", { name: /^Subscribe/ });
   await button.waitFor();
   await setStoreState(preview, { mode });
@@ -14,13 +18,13 @@ async function subscribe(preview: PreviewPage, mode: string, route = "/membershi
 }
 
 async function becomeMember(preview: PreviewPage, route?: string): Promise<void> {
-  await subscribe(preview, "succeed", route);
+  await startPurchase(preview, "succeed", route);
   await preview.page.getByText("You’re a member").waitFor();
 }
 
 async function openWithStoreState(preview: PreviewPage, state: object): Promise<void> {
   await setStoreState(preview, state);
-  await preview.goto("/membership");
+  await preview.openRoute("/membership");
 }
 
 /** The slow mode would resolve between two captures, so this call never resolves. */
@@ -31,9 +35,9 @@ async function openWithStalledCall({ page }: PreviewPage, methodName: string): P
 }
 
 const SCENES: Record<string, Scene["prepare"]> = {
-  membership: (preview) => preview.goto("/membership"),
+  membership: (preview) => preview.openRoute("/membership"),
   "membership-links": async (preview) => {
-    await preview.goto("/membership");
+    await preview.openRoute("/membership");
     await preview.page.getByRole("button", { name: "Terms of use" }).scrollIntoViewIfNeeded();
   },
   "membership-loading": (preview) => openWithStalledCall(preview, "getProducts"),
@@ -43,8 +47,8 @@ const SCENES: Record<string, Scene["prepare"]> = {
     await openWithStalledCall(preview, "purchase");
     await preview.page.getByRole("button", { name: /^Subscribe/ }).click();
   },
-  "membership-pending": (preview) => subscribe(preview, "pending"),
-  "membership-refused": (preview) => subscribe(preview, "refuse"),
+  "membership-pending": (preview) => startPurchase(preview, "pending"),
+  "membership-refused": (preview) => startPurchase(preview, "refuse"),
   "membership-member": (preview) => becomeMember(preview, "/subscribe"),
   "membership-offline-grace": async (preview) => {
     await becomeMember(preview);
@@ -55,7 +59,7 @@ const SCENES: Record<string, Scene["prepare"]> = {
     await becomeMember(preview);
     await setStoreState(preview, { mode: "unreachable" });
     await preview.advanceDays(370);
-    await preview.goto("/membership");
+    await preview.openRoute("/membership");
   },
   "membership-lapsed": async (preview) => {
     await becomeMember(preview);

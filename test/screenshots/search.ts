@@ -1,14 +1,14 @@
 import type { Scene } from "./scene";
 import type { PreviewPage } from "../browser/support/previewPage";
 
-async function searchFor({ page, goto }: PreviewPage, text: string): Promise<void> {
-  await goto("/search");
+async function searchFor({ page, openRoute }: PreviewPage, text: string): Promise<void> {
+  await openRoute("/search");
   await page.getByLabel("Search your journal").fill(text);
   await page.getByText("Find a moment").waitFor({ state: "detached" });
 }
 
 export const searchScenes: Scene[] = [
-  { name: "search", hasSampleData: false, prepare: ({ goto }) => goto("/search") },
+  { name: "search", hasSampleData: false, prepare: ({ openRoute }) => openRoute("/search") },
   { name: "search-results", prepare: (preview) => searchFor(preview, "walk") },
   { name: "search-sealed-titles", prepare: (preview) => searchFor(preview, "the") },
   {
@@ -19,15 +19,15 @@ export const searchScenes: Scene[] = [
   {
     name: "search-mood-filter",
     hasSampleData: false,
-    async prepare({ page, goto }) {
-      await goto("/search");
+    async prepare({ page, openRoute }) {
+      await openRoute("/search");
       await page.getByRole("button", { name: "Filter by mood" }).click();
     },
   },
   {
     name: "search-event-filter",
-    async prepare({ page, goto }) {
-      await goto("/search");
+    async prepare({ page, openRoute }) {
+      await openRoute("/search");
       await page.getByRole("button", { name: "Filter by event" }).click();
     },
   },

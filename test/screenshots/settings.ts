@@ -1,12 +1,12 @@
 import type { Scene } from "./scene";
 
 export const settingsScenes: Scene[] = [
-  { name: "settings", hasSampleData: false, prepare: ({ goto }) => goto("/settings") },
+  { name: "settings", hasSampleData: false, prepare: ({ openRoute }) => openRoute("/settings") },
   {
     name: "settings-notifications-denied",
     hasSampleData: false,
-    async prepare({ goto, page }) {
-      await goto("/settings");
+    async prepare({ openRoute, page }) {
+      await openRoute("/settings");
       await page.evaluate("devTools.context.notifications.state.promptAnswer = 'denied'");
       await page.getByRole("switch", { name: "Daily reminder" }).click();
     },
@@ -14,8 +14,8 @@ export const settingsScenes: Scene[] = [
   {
     name: "settings-reminder-time",
     hasSampleData: false,
-    async prepare({ goto, page }) {
-      await goto("/settings");
+    async prepare({ openRoute, page }) {
+      await openRoute("/settings");
       await page.getByRole("switch", { name: "Daily reminder" }).click();
       await page.getByRole("button", { name: "Reminder time" }).click();
     },
@@ -23,17 +23,17 @@ export const settingsScenes: Scene[] = [
   {
     name: "settings-data",
     hasSampleData: false,
-    async prepare({ goto, page }) {
-      await goto("/settings");
+    async prepare({ openRoute, page }) {
+      await openRoute("/settings");
       await page.getByText(/^Dear Later \d/).scrollIntoViewIfNeeded();
     },
   },
-  { name: "privacy", hasSampleData: false, prepare: ({ goto }) => goto("/privacy") },
+  { name: "privacy", hasSampleData: false, prepare: ({ openRoute }) => openRoute("/privacy") },
   {
     name: "app-lock",
     hasSampleData: false,
-    async prepare({ goto, page }) {
-      await goto("/settings");
+    async prepare({ openRoute, page }) {
+      await openRoute("/settings");
       page.once("dialog", (dialog) => void dialog.accept());
       await page.getByRole("switch", { name: "App lock" }).click();
       await page.getByText("Locks after a minute away").waitFor();

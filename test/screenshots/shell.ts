@@ -5,5 +5,5 @@ export const shellScenes: Scene[] = [
     name: "drawer",
     prepare: ({ page }) => page.getByRole("button", { name: "Open menu" }).click(),
   },
-  { name: "not-found", hasSampleData: false, prepare: ({ goto }) => goto("/unknown") },
+  { name: "not-found", hasSampleData: false, prepare: ({ openRoute }) => openRoute("/unknown") },
 ];

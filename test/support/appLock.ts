@@ -1,7 +1,13 @@
 import type { AuthenticationResult } from "@/platform/lock/types";
 import { updateSettings } from "@/services/settings/settings";
 
-import { advanceTimers, createTestUiAdapters, press, renderApp, setAppState } from "./renderApp";
+import {
+  advanceTimers,
+  createTestUiAdapters,
+  pressControl,
+  renderApp,
+  setAppState,
+} from "./renderApp";
 import { createTestDevice, launchServices, type TestContext } from "./testDevice";
 
 type App = Awaited<ReturnType<typeof renderApp>>;
@@ -44,5 +50,5 @@ export async function backgroundAppUntil(app: App, foregroundTime: string): Prom
 
 export async function unlockApp(app: App): Promise<void> {
   app.authenticator.authenticate.mockResolvedValueOnce("authenticated");
-  await press("Unlock");
+  await pressControl("Unlock");
 }

@@ -2,7 +2,7 @@ import { screen, waitFor } from "expo-router/testing-library";
 import fs from "node:fs";
 
 import type { SharedFile } from "./adapters/documents";
-import { advanceTimers, press, typeText } from "./renderApp";
+import { advanceTimers, pressControl, typeText } from "./renderApp";
 import type { TestDevice } from "./testDevice";
 
 /** An export of `seedJournal`. jszip starts on a timer, so it cannot run while timers are fake. */
@@ -11,7 +11,7 @@ export const SEEDED_ZIP = fs.readFileSync("test/fixtures/backup-v1.zip");
 /** Presses "Export to zip", and returns the file that reaches the share sheet. */
 export async function exportAndShare({ documents }: TestDevice): Promise<SharedFile> {
   const index = documents.sharedFiles.length;
-  await press("Export to zip");
+  await pressControl("Export to zip");
   await waitFor(() => expect(documents.sharedFiles).toHaveLength(index + 1));
   await advanceTimers();
   return documents.sharedFiles[index] as SharedFile;
@@ -20,17 +20,17 @@ export async function exportAndShare({ documents }: TestDevice): Promise<SharedF
 export async function importZip(device: TestDevice, zip: Uint8Array): Promise<void> {
   await advanceTimers();
   await device.documents.queuePick("backup.zip", zip);
-  await press("Import from zip");
+  await pressControl("Import from zip");
 }
 
 export async function confirmRestore(): Promise<void> {
   await typeText("Type RESTORE to confirm", "restore");
-  await press("Restore backup");
+  await pressControl("Restore backup");
   await screen.findByText("Your journal is restored.");
 }
 
 export async function confirmDeleteAll(): Promise<void> {
   await typeText("Type DELETE to confirm", "delete");
-  await press("Delete everything");
+  await pressControl("Delete everything");
   await screen.findByText("All data was deleted.");
 }

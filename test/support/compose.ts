@@ -3,7 +3,7 @@ import type { ServiceContext } from "@/services/context";
 import { saveDraft } from "@/services/letters/drafts";
 
 import { buildDraft } from "./builders";
-import { press, renderApp } from "./renderApp";
+import { pressControl, renderApp } from "./renderApp";
 import { launchServices } from "./testDevice";
 
 /** Longer than the autosave delay. */
@@ -29,6 +29,6 @@ export async function renderDraft(overrides: Partial<DraftInput> = {}) {
 }
 
 export async function sealAndConfirm(): Promise<void> {
-  await press("Seal");
-  await press("Seal letter");
+  await pressControl("Seal");
+  await pressControl("Seal letter");
 }

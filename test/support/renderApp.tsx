@@ -52,7 +52,7 @@ export async function setAppState(status: AppStateStatus): Promise<void> {
 }
 
 /** Presses the control with this accessible name, once it is on screen. */
-export async function press(name: string | RegExp, role = "button"): Promise<void> {
+export async function pressControl(name: string | RegExp, role = "button"): Promise<void> {
   fireEvent.press(await screen.findByRole(role, { name }));
   await advanceTimers();
 }

@@ -56,7 +56,7 @@ function getComparableContent(draft: DraftInput) {
 
 /** The state of one open Compose form, with its autosave. Components select what they show. */
 export function createDraftStore(context: ServiceContext, draft: DraftInput, isStored: boolean) {
-  const enqueue = createSerialQueue();
+  const enqueueTask = createSerialQueue();
   /** Set once the draft is sealed, deleted or discarded, after which nothing may save it again. */
   let isClosed = false;
   let isSaving = false;
@@ -87,7 +87,7 @@ export function createDraftStore(context: ServiceContext, draft: DraftInput, isS
 
     function saveChanges(): Promise<boolean> {
       scheduleSave.cancel();
-      return enqueue(writeChanges);
+      return enqueueTask(writeChanges);
     }
 
     function closeDraft(): void {
@@ -113,7 +113,7 @@ export function createDraftStore(context: ServiceContext, draft: DraftInput, isS
       }
 
       function scheduleCheck(): void {
-        if (!isSaving) enqueue(closeIfChanged).catch(console.error);
+        if (!isSaving) enqueueTask(closeIfChanged).catch(console.error);
       }
 
       // A commit can fall between the loading of `draft` and this subscription.
@@ -138,8 +138,8 @@ export function createDraftStore(context: ServiceContext, draft: DraftInput, isS
         setState({ validationDate: today });
         return getSealViolations(getState().draft, today);
       },
-      sealDraft: () => enqueue(() => sealLetter(context, getState().draft).then(closeDraft)),
-      deleteDraft: () => enqueue(() => deleteLetter(context, draft.id).then(closeDraft)),
+      sealDraft: () => enqueueTask(() => sealLetter(context, getState().draft).then(closeDraft)),
+      deleteDraft: () => enqueueTask(() => deleteLetter(context, draft.id).then(closeDraft)),
       discardChanges: closeDraft,
       subscribeToExternalChange,
     };

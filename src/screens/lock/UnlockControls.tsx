@@ -23,7 +23,7 @@ export function UnlockControls({ canPrompt, coversScreens, onUnlock }: UnlockCon
   const hasPrompted = useRef(false);
   useBlockedInput(coversScreens);
 
-  async function authenticate(): Promise<void> {
+  async function requestAuthentication(): Promise<void> {
     hasPrompted.current = true;
     try {
       const result = await authenticator.authenticate("Unlock Dear Later");
@@ -38,7 +38,7 @@ export function UnlockControls({ canPrompt, coversScreens, onUnlock }: UnlockCon
 
   // The prompt itself makes the app inactive and active again, so only the first one is automatic.
   const promptOnce = useEffectEvent(() => {
-    if (!hasPrompted.current) void authenticate();
+    if (!hasPrompted.current) void requestAuthentication();
   });
   useEffect(() => {
     if (canPrompt) promptOnce();
@@ -50,7 +50,7 @@ export function UnlockControls({ canPrompt, coversScreens, onUnlock }: UnlockCon
         Your journal is locked
       </AppText>
       {errorMessage && <Notice tone="error" message={errorMessage} />}
-      <Button label="Unlock" icon="lock-open-outline" onPress={authenticate} />
+      <Button label="Unlock" icon="lock-open-outline" onPress={requestAuthentication} />
     </>
   );
 }

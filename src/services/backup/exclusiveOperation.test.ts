@@ -67,12 +67,12 @@ test("offers no cancel while the journal is being replaced", async () => {
 });
 
 test("reports each whole percent once, then null", async () => {
-  async function upload({ startStep }: Operation) {
+  async function uploadArchive({ startStep }: Operation) {
     const options = startStep("uploading");
     for (const fraction of [0.001, 0.5, 0.501, 1]) options.onProgress?.(fraction);
   }
 
-  await runExclusiveOperation(context, upload, { onProgress });
+  await runExclusiveOperation(context, uploadArchive, { onProgress });
 
   expect(reports.slice(1).map((report) => report && report.fraction)).toEqual([0, 0.5, 1, null]);
 });
@@ -88,8 +88,8 @@ test("keeps the screen awake, except while it waits for the user", async () => {
 });
 
 test("removes its directory and accepts another operation after a failure", async () => {
-  const fail = () => Promise.reject(new Error("Task failed"));
-  await expect(runExclusiveOperation(context, fail)).rejects.toThrow("Task failed");
+  const failTask = () => Promise.reject(new Error("Task failed"));
+  await expect(runExclusiveOperation(context, failTask)).rejects.toThrow("Task failed");
 
   expect(await listTemporaryDirectories(context)).toEqual([]);
   expect(await runExclusiveOperation(context, async () => "done")).toBe("done");

@@ -36,7 +36,7 @@ function createJsonWriter(writer: FileWriter, passCheckpoint: () => Promise<void
   let byteCount = 0;
   let separator = "";
 
-  async function write(text: string): Promise<void> {
+  async function writeText(text: string): Promise<void> {
     await passCheckpoint();
     const bytes = encoder.encode(text);
     byteCount += bytes.length;
@@ -50,17 +50,17 @@ function createJsonWriter(writer: FileWriter, passCheckpoint: () => Promise<void
   }
 
   return {
-    write,
+    write: writeText,
     getByteCount: () => byteCount,
     startArray(name: string): Promise<void> {
       separator = "\n";
-      return write(`,\n"${name}":[`);
+      return writeText(`,\n"${name}":[`);
     },
     async appendItems(items: object[]): Promise<void> {
-      await write(separator + items.map((item) => JSON.stringify(item)).join(",\n"));
+      await writeText(separator + items.map((item) => JSON.stringify(item)).join(",\n"));
       separator = ",\n";
     },
-    endArray: () => write("\n]"),
+    endArray: () => writeText("\n]"),
   };
 }
 

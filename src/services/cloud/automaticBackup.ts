@@ -54,11 +54,11 @@ async function backUpIfDue(
 
   function reportProgress(progress: OperationProgress | null): void {
     // A backup that the user cancels must not start again after their next edit.
-    function cancel(): void {
+    function cancelBackup(): void {
       suspendAutomaticBackup(context, kind);
       progress?.cancel?.();
     }
-    onProgress?.(progress && { ...progress, cancel });
+    onProgress?.(progress && { ...progress, cancel: cancelBackup });
   }
 
   await runExclusiveOperation(

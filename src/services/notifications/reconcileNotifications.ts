@@ -13,7 +13,7 @@ import type { SqlExecutor } from "@/platform/sqlite/types";
 
 import type { ServiceContext } from "../context";
 
-const enqueue = createSerialQueue();
+const enqueueTask = createSerialQueue();
 
 async function planNotifications(sql: SqlExecutor, now: Date): Promise<PlannedNotification[]> {
   const today = toLocalDate(now);
@@ -32,7 +32,7 @@ async function planNotifications(sql: SqlExecutor, now: Date): Promise<PlannedNo
 export function reconcileNotifications(context: ServiceContext): Promise<void> {
   const { clock, database, notifications } = context;
 
-  return enqueue(async () => {
+  return enqueueTask(async () => {
     const isPermitted = (await notifications.getPermission()) === "granted";
     const plan = isPermitted
       ? await database.read((sql) => planNotifications(sql, clock.now()))

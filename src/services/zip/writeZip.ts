@@ -88,7 +88,7 @@ async function encodeEntries(
   let writtenByteCount = 0;
   let completedWeight = 0;
 
-  async function write(bytes: Uint8Array): Promise<void> {
+  async function writeChunk(bytes: Uint8Array): Promise<void> {
     await passCheckpoint();
     await writer.write(bytes);
     writtenByteCount += bytes.length;
@@ -101,14 +101,14 @@ async function encodeEntries(
         continue;
       }
       if (!offsetsByPath.has(path)) offsetsByPath.set(path, writtenByteCount);
-      await write(bytes);
+      await writeChunk(bytes);
     }
   }
 
   for (let input = await encoder.nextInput(); input; input = await encoder.nextInput()) {
     const entry = entriesByPath.get(input.path);
     if (!entry) throw new RangeError("jszip requested a path that is not in entries");
-    const { write: writeInput } = input;
+    const { writeChunk: writeInput } = input;
     const endWeight = completedWeight + getEntryWeight(entry);
     const onChunk: ChunkHandler = async (bytes) => {
       writeInput(bytes);
@@ -128,10 +128,10 @@ async function encodeEntries(
   const offsets = [...offsetsByPath.values()];
   const offset = writtenByteCount;
   for (const [index, record] of trailingRecords.slice(0, offsets.length).entries()) {
-    await write(setLocalHeaderOffset(record, offsets[index] ?? 0));
+    await writeChunk(setLocalHeaderOffset(record, offsets[index] ?? 0));
   }
   const sizeBytes = writtenByteCount - offset;
-  await write(encodeEndRecords({ entryCount: offsets.length, offset, sizeBytes }));
+  await writeChunk(encodeEndRecords({ entryCount: offsets.length, offset, sizeBytes }));
   onProgress?.(1);
 }
 

@@ -14,7 +14,7 @@ export interface PreviewPage {
   /** The URL of every request to a host other than localhost. */
   remoteRequestUrls: string[];
   /** Loads `route`, and resolves once the journal is open. */
-  goto(route: string): Promise<void>;
+  openRoute(route: string): Promise<void>;
   /** Fills the empty journal with the dev panel's sample data. */
   loadSampleData(): Promise<void>;
   /** Moves the dev clock. It stays moved after a reload. */
@@ -49,17 +49,17 @@ export async function openPreviewPage(
     }
   });
 
-  async function goto(route: string): Promise<void> {
+  async function openRoute(route: string): Promise<void> {
     await page.goto(`${previewUrl}${route}`, { timeout: 180_000 });
     await page.waitForFunction("window.devTools", null, { timeout: 120_000 });
   }
 
-  await goto("/");
+  await openRoute("/");
   return {
     page,
     errors,
     remoteRequestUrls,
-    goto,
+    openRoute,
     loadSampleData: () => page.evaluate("devTools.loadSampleData()"),
     advanceDays: (dayCount) => page.evaluate(`devTools.advanceDays(${dayCount})`),
   };
