@@ -198,10 +198,10 @@ describe("restore", () => {
   });
 
   test("keeps its media when orphan cleanup runs before the transaction", async () => {
-    const { writeChunk } = destination.database;
+    const { write } = destination.database;
     jest.spyOn(destination.database, "write").mockImplementationOnce(async (task) => {
       await removeOrphanedMedia(destination);
-      return writeChunk(task);
+      return write(task);
     });
 
     await expectIdenticalRestore(await exportZip(source));

@@ -108,7 +108,7 @@ async function encodeEntries(
   for (let input = await encoder.nextInput(); input; input = await encoder.nextInput()) {
     const entry = entriesByPath.get(input.path);
     if (!entry) throw new RangeError("jszip requested a path that is not in entries");
-    const { writeChunk: writeInput } = input;
+    const { write: writeInput } = input;
     const endWeight = completedWeight + getEntryWeight(entry);
     const onChunk: ChunkHandler = async (bytes) => {
       writeInput(bytes);
