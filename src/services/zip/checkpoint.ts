@@ -1,6 +1,14 @@
 import { throwIfCancelled } from "@/domain/progress";
 
-const TIME_SLICE_MS = 16;
+const TIME_SLICE_MS = 12;
+
+/** The timer starts with the slice, so it is already due when the slice ends and awaits it. */
+function startTimeSlice() {
+  return {
+    endTime: performance.now() + TIME_SLICE_MS,
+    timer: new Promise((resolve) => setTimeout(resolve, 0)),
+  };
+}
 
 /**
  * Returns a function for a long loop to await in each iteration. It throws once `signal` aborts,
@@ -8,11 +16,11 @@ const TIME_SLICE_MS = 16;
  * which would block rendering and the Cancel button.
  */
 export function createCheckpoint(signal: AbortSignal | undefined): () => Promise<void> {
-  let sliceStartTime = performance.now();
+  let slice = startTimeSlice();
   return async () => {
-    if (performance.now() - sliceStartTime >= TIME_SLICE_MS) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
-      sliceStartTime = performance.now();
+    if (performance.now() >= slice.endTime) {
+      await slice.timer;
+      slice = startTimeSlice();
     }
     throwIfCancelled(signal);
   };
